@@ -1,0 +1,3 @@
+import { buildPlaces } from "./places/build";
+
+await buildPlaces();

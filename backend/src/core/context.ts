@@ -1,0 +1,30 @@
+import type { Logger } from "pino";
+import type { Database } from "./database";
+import type { Mailer } from "./mail";
+import type { Settings } from "./settings";
+import type { Storage } from "./storage";
+
+/** What services work with. An entry point builds the parts and hands them in. */
+export interface Context {
+  settings: Settings;
+  db: Database;
+  storage: Storage;
+  mailer: Mailer;
+  log: Logger;
+}
+
+export interface Viewer {
+  memberId: string;
+  sessionId: string;
+}
+
+/** Who an answer is for. A guest has no `viewer`. */
+export interface Reader {
+  viewer: Viewer | null;
+  /** The scheme and host that were called, for the URLs in the answer. */
+  origin: string;
+}
+
+export interface Caller extends Reader {
+  viewer: Viewer;
+}

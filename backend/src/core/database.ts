@@ -1,0 +1,56 @@
+import { userInfo } from "node:os";
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from "drizzle-orm/node-postgres";
+import type { PgDatabase } from "drizzle-orm/pg-core";
+import pg from "pg";
+import type { Logger } from "pino";
+import { SetupError, type Settings } from "./settings";
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+
+/** The database, or a transaction on it. */
+export type Queries = PgDatabase<NodePgQueryResultHKT>;
+
+// node-postgres reads its default user from $USER, which containers leave unset.
+pg.defaults.user ??= userInfo().username;
+
+export function openDatabase(settings: Settings, log: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: settings.DATABASE_URL,
+    max: settings.DATABASE_POOL_SIZE,
+    connectionTimeoutMillis: 10_000,
+  });
+  // Without listeners, a dropped connection would end the process.
+  const noteLoss = (err: Error): void => log.warn({ err }, "database connection lost");
+  pool.on("error", noteLoss);
+  pool.on("connect", (client) => client.on("error", noteLoss));
+  return drizzle(pool, { casing: "snake_case" });
+}
+
+export function explainUnreachable(error: NodeJS.ErrnoException): never {
+  throw new SetupError(
+    `PostgreSQL can't be reached (${error.message || error.code}). Start it, or point DATABASE_URL to it.`,
+  );
+}
+
+/** Runs `work` in one process at a time, so that servers can start together. */
+export async function withStartupLock(db: Database, work: () => Promise<void>): Promise<void> {
+  const holder = await db.$client.connect().catch(explainUnreachable);
+  try {
+    await holder.query("select pg_advisory_lock(hashtext('wayflag start-up'))");
+    await work();
+  } finally {
+    holder.release(true);
+  }
+}
+
+/** Builds a hot query once per database; building it per request costs two thirds of its speed. */
+export function perDatabase<Built extends object>(
+  build: (db: Database) => Built,
+): (db: Database) => Built {
+  const built = new WeakMap<Database, Built>();
+  return (db) => {
+    const value = built.get(db) ?? build(db);
+    built.set(db, value);
+    return value;
+  };
+}

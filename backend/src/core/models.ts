@@ -1,0 +1,15 @@
+import { bigint, index, integer, pgTable, text, uuid, varchar } from "drizzle-orm/pg-core";
+
+/** Every id that a device has made a record with. A row outlives its record. */
+export const usedIds = pgTable(
+  "used_ids",
+  { id: uuid().primaryKey(), kind: text().notNull(), ownerId: uuid().notNull() },
+  (table) => [index("used_ids_by_owner").on(table.ownerId)],
+);
+
+/** In the shape that rate-limiter-flexible expects. */
+export const rateLimits = pgTable("rate_limits", {
+  key: varchar({ length: 255 }).primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: "number" }),
+});

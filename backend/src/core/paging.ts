@@ -1,0 +1,64 @@
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { z } from "zod";
+import { Refusal } from "@wayflag/contract/errors";
+import { LIMITS } from "@wayflag/contract/limits";
+
+export class Page<Data> {
+  constructor(
+    readonly data: Data,
+    readonly nextCursor: string | null,
+  ) {}
+
+  with<Next>(change: (data: Data) => Next): Page<Next> {
+    return new Page(change(this.data), this.nextCursor);
+  }
+}
+
+/** The extra row tells whether another page follows. */
+export const PAGE_FETCH_SIZE = LIMITS.pageSize + 1;
+
+export function pageOf<Row>(rows: Row[], sortKey: (row: Row) => (string | number)[]): Page<Row[]> {
+  const shown = rows.slice(0, LIMITS.pageSize);
+  const last = rows.length > shown.length ? shown.at(-1) : undefined;
+  return new Page(
+    shown,
+    last ? Buffer.from(JSON.stringify(sortKey(last))).toString("base64url") : null,
+  );
+}
+
+export function readCursor<Key>(cursor: string, sortKey: z.ZodType<Key>): Key {
+  try {
+    return sortKey.parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
+  } catch {
+    throw new Refusal("invalid_input", "This cursor isn't one of ours.");
+  }
+}
+
+const END_OF_TIME = Date.UTC(9999, 0);
+const timeKey = z.tuple([z.int().min(0).max(END_OF_TIME), z.guid()]);
+
+interface TimeOrdered<Time, Id> {
+  createdAt: Time;
+  id: Id;
+}
+
+export function timePageOf<Row extends TimeOrdered<Date, string>>(rows: Row[]): Page<Row[]> {
+  return pageOf(rows, (row) => [row.createdAt.getTime(), row.id]);
+}
+
+/** Values for the placeholders of `beforeCursor`. */
+export type TimeCursor = Record<"beforeTime" | "beforeId", string>;
+
+export function timeCursor(cursor: string | undefined): TimeCursor {
+  const [time, beforeId] = cursor ? readCursor(cursor, timeKey) : [END_OF_TIME, "0".repeat(32)];
+  return { beforeTime: new Date(time).toISOString(), beforeId };
+}
+
+export function beforeCursor({ createdAt, id }: TimeOrdered<SQLWrapper, SQLWrapper>): SQL {
+  return sql`(${createdAt}, ${id}) < (${sql.placeholder("beforeTime")}::timestamptz, ${sql.placeholder("beforeId")}::uuid)`;
+}
+
+/** For `orderBy`. drizzle's own `limit` is a parameter, which makes PostgreSQL plan every call. */
+export function newestPage({ createdAt, id }: TimeOrdered<SQLWrapper, SQLWrapper>): SQL {
+  return sql`${createdAt} desc, ${id} desc limit ${sql.raw(String(PAGE_FETCH_SIZE))}`;
+}

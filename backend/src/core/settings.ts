@@ -1,0 +1,40 @@
+import { z } from "zod";
+
+const count = z.coerce.number().int().positive();
+const list = z.string().transform((text) => text.split(",").map((entry) => entry.trim()));
+
+const schema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "must start with postgres://"),
+  DATABASE_POOL_SIZE: count.min(4).default(10),
+  HOST: z.string().default("0.0.0.0"),
+  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  MEDIA_DIR: z.string(),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: "must be an http:// or https:// address" })
+    .transform((url) => new URL(url).origin),
+  SECRET_KEY: z.string().min(32, "must have at least 32 characters"),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be an smtp:// or smtps:// address" }),
+  MAIL_FROM: z.string(),
+  TRUSTED_PROXIES: list.default([]),
+  LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+  READS_PER_MINUTE: count.default(12_000),
+  WRITES_PER_MINUTE: count.default(1200),
+  SIGN_INS_PER_MINUTE: count.default(300),
+  PASSWORD_TRIES_PER_QUARTER_HOUR: count.default(10),
+});
+
+export type Settings = z.infer<typeof schema>;
+
+/** A fault of the set-up, which one line explains better than a stack trace. */
+export class SetupError extends Error {}
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(given);
+  if (result.success) return result.data;
+  const faults = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return name in given ? `${name} (${message})` : `${name} (missing)`;
+  });
+  throw new SetupError(`Wayflag needs these settings: ${faults.join(", ")}.`);
+}

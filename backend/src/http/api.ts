@@ -1,0 +1,136 @@
+import { basename, dirname } from "node:path";
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
+import { z } from "zod";
+import { API_BASE, takesBody, type Endpoint } from "@wayflag/contract/endpoint";
+import { Refusal } from "@wayflag/contract/errors";
+import type { Caller, Context, Viewer } from "@/core/context";
+import { Page } from "@/core/paging";
+import { createRequestLimits, type RequestLimits } from "./rate-limits";
+
+type Answer<Data extends z.ZodType> = Promise<
+  (z.input<Data> extends null ? void : z.input<Data>) | Page<z.input<Data>>
+>;
+
+/** Someone who need not be signed in. */
+interface Visitor {
+  origin: string;
+  ip: string;
+  identify: () => Promise<Viewer | null>;
+}
+
+export interface ServedEndpoint extends Endpoint {
+  open: boolean;
+}
+
+export function parseInput<Schema extends z.ZodType>(
+  schema: Schema,
+  given: unknown,
+): z.output<Schema> {
+  const result = schema.safeParse(given);
+  if (result.success) return result.data;
+  const issues = result.error.issues.slice(0, 20);
+  const fields = Object.fromEntries(
+    issues.toReversed().map(({ path, message }) => [path.join("."), message]),
+  );
+  throw new Refusal("invalid_input", issues[0]?.message ?? "This isn't valid.", fields);
+}
+
+function inputOf<Input extends z.ZodObject>(
+  endpoint: Endpoint<Input>,
+  request: FastifyRequest,
+): z.output<Input> {
+  const sent = takesBody(endpoint) ? request.body : request.query;
+  return parseInput(
+    endpoint.input,
+    Object.assign({}, typeof sent === "object" ? sent : null, request.params),
+  );
+}
+
+/** Parsing drops every field that the contract doesn't name, so none can leak. */
+function envelope({ data }: Endpoint, answer: unknown): object {
+  return answer instanceof Page
+    ? { data: data.parse(answer.data), meta: { nextCursor: answer.nextCursor } }
+    : { data: data.parse(answer ?? null), meta: {} };
+}
+
+/** Binds the contract's endpoints to Fastify: bearer check, rate limit, input and envelope. */
+export class Api {
+  readonly served: ServedEndpoint[] = [];
+  private readonly limit: RequestLimits;
+
+  constructor(
+    private readonly app: FastifyInstance,
+    private readonly context: Context,
+    private readonly authenticate: (accessToken: string) => Promise<Viewer>,
+  ) {
+    this.limit = createRequestLimits(context);
+  }
+
+  /** For signed-in members. */
+  serve<Input extends z.ZodObject, Data extends z.ZodType>(
+    endpoint: Endpoint<Input, Data>,
+    handle: (input: z.output<Input>, caller: Caller, request: FastifyRequest) => Answer<Data>,
+  ): void {
+    this.add({ ...endpoint, open: false }, async (request) => {
+      const viewer = await this.identify(request);
+      if (!viewer) throw new Refusal("sign_in_required", "Sign in to do this.");
+      await this.limit(request, viewer);
+      const caller = { viewer, origin: this.originOf(request) };
+      return envelope(endpoint, await handle(inputOf(endpoint, request), caller, request));
+    });
+  }
+
+  /** For guests too. */
+  serveOpen<Input extends z.ZodObject, Data extends z.ZodType>(
+    endpoint: Endpoint<Input, Data>,
+    handle: (input: z.output<Input>, visitor: Visitor) => Answer<Data>,
+  ): void {
+    this.add({ ...endpoint, open: true }, async (request) => {
+      await this.limit(request, null);
+      const visitor: Visitor = {
+        origin: this.originOf(request),
+        ip: request.ip,
+        identify: () => this.identify(request),
+      };
+      return envelope(endpoint, await handle(inputOf(endpoint, request), visitor));
+    });
+  }
+
+  /** `<img>` and `<video>` send no token, so `locate` judges access from the URL and gives a path. */
+  serveFile<Input extends z.ZodObject>(
+    file: Pick<Endpoint<Input>, "path" | "summary" | "input">,
+    locate: (input: z.output<Input>) => Promise<string>,
+  ): void {
+    const endpoint: Endpoint<Input> = { ...file, method: "GET", data: z.file() };
+    this.add({ ...endpoint, open: true }, async (request, reply) => {
+      await this.limit(request, null);
+      const path = await locate(inputOf(endpoint, request));
+      return reply
+        .header("cache-control", "private, no-cache")
+        .sendFile(basename(path), dirname(path), { cacheControl: false, lastModified: false });
+    });
+  }
+
+  private add(
+    endpoint: ServedEndpoint,
+    handler: (request: FastifyRequest, reply: FastifyReply) => Promise<unknown>,
+  ): void {
+    this.served.push(endpoint);
+    this.app.route({
+      method: endpoint.method,
+      url: API_BASE + endpoint.path,
+      handler: (request, reply) => handler(request, reply.header("cache-control", "no-store")),
+    });
+  }
+
+  private async identify({ headers }: FastifyRequest): Promise<Viewer | null> {
+    const [, accessToken] = /^Bearer (.+)$/i.exec(headers.authorization ?? "") ?? [];
+    return accessToken ? this.authenticate(accessToken) : null;
+  }
+
+  /** Behind a TLS proxy the request itself is plain HTTP, so the public address gives the scheme. */
+  private originOf({ protocol, host }: FastifyRequest): string {
+    const { PUBLIC_URL } = this.context.settings;
+    return PUBLIC_URL.endsWith(`//${host}`) ? PUBLIC_URL : `${protocol}://${host}`;
+  }
+}

@@ -1,0 +1,92 @@
+import { randomUUID } from "node:crypto";
+import cors from "@fastify/cors";
+import helmet from "@fastify/helmet";
+import multipart from "@fastify/multipart";
+import files from "@fastify/static";
+import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from "fastify";
+import { API_BASE } from "@wayflag/contract/endpoint";
+import { notFound } from "@wayflag/contract/errors";
+import { FILE_BYTES_LIMIT } from "@wayflag/contract/limits";
+import type { Context } from "@/core/context";
+import { BODY_MEGABYTES, sendFailure } from "./errors";
+
+const CONTENT_SECURITY_POLICY = {
+  defaultSrc: ["'self'"],
+  // CanvasKit is WebAssembly.
+  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+  // react-native-web writes its style sheet at run time.
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", "blob:", "data:"],
+  mediaSrc: ["'self'", "blob:"],
+  connectSrc: ["'self'", "blob:", "data:"],
+  // The HEIC decoder runs in a worker made from a blob.
+  workerSrc: ["'self'", "blob:"],
+  objectSrc: ["'none'"],
+  baseUri: ["'none'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
+};
+
+export async function createApp(
+  { settings, log }: Context,
+  webAppDir?: string,
+): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = log;
+  const app = fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    bodyLimit: BODY_MEGABYTES * 1024 * 1024,
+    // Idle time, not total time: a slow upload that keeps moving is never cut.
+    connectionTimeout: 120_000,
+    frameworkErrors: sendFailure,
+  });
+
+  // Access rests on bearer tokens, never on cookies, so any origin may call.
+  await app.register(cors, {
+    methods: ["GET", "HEAD", "POST", "PUT", "PATCH", "DELETE"],
+    maxAge: 7200,
+  });
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
+    crossOriginResourcePolicy: { policy: "cross-origin" },
+  });
+  await app.register(multipart, { limits: { fileSize: FILE_BYTES_LIMIT, files: 1, fields: 10 } });
+  await app.register(files, webAppDir ? { root: webAppDir, dotfiles: "allow" } : { serve: false });
+
+  // The route's pattern stands in for the URL, which can hold a position or a secret.
+  app.addHook("onResponse", (request, reply, done) => {
+    const { method, routeOptions } = request;
+    request.log.info(
+      {
+        method,
+        route: routeOptions.url,
+        status: reply.statusCode,
+        ms: Math.round(reply.elapsedTime),
+      },
+      "request",
+    );
+    done();
+  });
+
+  app.setErrorHandler(sendFailure);
+  app.setNotFoundHandler((request, reply) => {
+    const wantsPage =
+      request.method === "GET" &&
+      !request.url.startsWith(API_BASE) &&
+      request.headers.accept?.includes("text/html");
+    if (!webAppDir || !wantsPage) throw notFound("address");
+    return reply.sendFile("index.html");
+  });
+  return app;
+}
+
+/** Lets the requests that are under way finish, for ten seconds at most. */
+export async function closeApp(app: FastifyInstance): Promise<void> {
+  const reaper = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), 10_000);
+  await app.close();
+  clearInterval(reaper);
+  clearTimeout(deadline);
+}

@@ -1,0 +1,128 @@
+import { and, eq, gt, lt, ne, not, sql, type SQL } from "drizzle-orm";
+import type { Viewer } from "@/core/context";
+import { perDatabase, type Database, type Queries } from "@/core/database";
+import { members } from "@/modules/members/models";
+import type { MemberRow } from "@/modules/members/repository";
+import { credentials, sessions, signInCodes } from "./models";
+
+type CredentialsRow = typeof credentials.$inferSelect;
+
+export interface AccountRow {
+  credentials: CredentialsRow;
+  members: MemberRow;
+}
+
+/** Inside a transaction it holds the row, so a sign-in can't slip past a change of password. */
+export async function findAccount(
+  db: Queries,
+  by: { email: string } | { memberId: string },
+): Promise<AccountRow | undefined> {
+  const [row] = await db
+    .select()
+    .from(credentials)
+    .innerJoin(members, eq(members.id, credentials.memberId))
+    .where("email" in by ? eq(credentials.email, by.email) : eq(credentials.memberId, by.memberId))
+    .for("no key update");
+  return row;
+}
+
+/** False when the address already has an account. */
+export async function insertCredentials(
+  db: Queries,
+  row: typeof credentials.$inferInsert,
+): Promise<boolean> {
+  const { rowCount } = await db.insert(credentials).values(row).onConflictDoNothing();
+  return rowCount === 1;
+}
+
+export async function updateCredentials(
+  db: Queries,
+  memberId: string,
+  changes: Partial<CredentialsRow>,
+): Promise<void> {
+  await db.update(credentials).set(changes).where(eq(credentials.memberId, memberId));
+}
+
+const sessionIsFresh: SQL = gt(sessions.lastUsedAt, sql`now() - interval '90 days'`);
+
+export async function insertSession(db: Queries, row: typeof sessions.$inferInsert): Promise<void> {
+  await db.insert(sessions).values(row);
+}
+
+const sessionById = perDatabase((db) =>
+  db
+    .select({ memberId: sessions.memberId })
+    .from(sessions)
+    .where(eq(sessions.id, sql.placeholder("sessionId")))
+    .prepare("session_by_id"),
+);
+
+export async function findViewer(db: Database, sessionId: string): Promise<Viewer | null> {
+  const [row] = await sessionById(db).execute({ sessionId });
+  return row ? { memberId: row.memberId, sessionId } : null;
+}
+
+/** Starts the sign-in's 90 days again, and gives its id. */
+export async function touchSession(db: Queries, refreshHash: string): Promise<string | undefined> {
+  const [row] = await db
+    .update(sessions)
+    .set({ lastUsedAt: sql`now()` })
+    .where(and(eq(sessions.refreshHash, refreshHash), sessionIsFresh))
+    .returning({ id: sessions.id });
+  return row?.id;
+}
+
+export async function deleteSession(db: Queries, refreshHash: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.refreshHash, refreshHash));
+}
+
+export async function deleteMemberSessions(
+  db: Queries,
+  memberId: string,
+  keptSessionId?: string,
+): Promise<void> {
+  await db
+    .delete(sessions)
+    .where(
+      and(
+        eq(sessions.memberId, memberId),
+        keptSessionId ? ne(sessions.id, keptSessionId) : undefined,
+      ),
+    );
+}
+
+export async function saveCode(db: Queries, code: typeof signInCodes.$inferInsert): Promise<void> {
+  await db
+    .insert(signInCodes)
+    .values(code)
+    .onConflictDoUpdate({ target: signInCodes.email, set: code });
+}
+
+/** Uses up one try, and gives the hash to compare with if the code is still good. */
+export async function spendCodeTry(db: Queries, email: string): Promise<string | undefined> {
+  const [row] = await db
+    .update(signInCodes)
+    .set({ triesLeft: sql`${signInCodes.triesLeft} - 1` })
+    .where(
+      and(
+        eq(signInCodes.email, email),
+        gt(signInCodes.triesLeft, 0),
+        gt(signInCodes.expiresAt, new Date()),
+      ),
+    )
+    .returning({ codeHash: signInCodes.codeHash });
+  return row?.codeHash;
+}
+
+/** False when another request used the code first. */
+export async function deleteCode(db: Queries, email: string, codeHash: string): Promise<boolean> {
+  const { rowCount } = await db
+    .delete(signInCodes)
+    .where(and(eq(signInCodes.email, email), eq(signInCodes.codeHash, codeHash)));
+  return rowCount === 1;
+}
+
+export async function deleteLapsed(db: Queries): Promise<void> {
+  await db.delete(signInCodes).where(lt(signInCodes.expiresAt, new Date()));
+  await db.delete(sessions).where(not(sessionIsFresh));
+}

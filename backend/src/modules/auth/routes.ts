@@ -1,0 +1,30 @@
+import {
+  getAccount,
+  logIn,
+  logOut,
+  refreshAccess,
+  requestCode,
+  signUp,
+  verifyCode,
+} from "@wayflag/contract/auth";
+import type { Context } from "@/core/context";
+import type { Api } from "@/http/api";
+import { mailCode } from "./codes";
+import { readAccount, signInWithCode, signInWithPassword, signUpWithPassword } from "./service";
+import { closeSession, renewAccess } from "./sessions";
+
+export function authRoutes(api: Api, context: Context): void {
+  api.serveOpen(signUp, (input, { origin }) => signUpWithPassword(context, input, origin));
+  api.serveOpen(logIn, (input, { origin, ip }) =>
+    signInWithPassword(context, { ...input, ip }, origin),
+  );
+  api.serveOpen(requestCode, ({ email }) => mailCode(context, email));
+  api.serveOpen(verifyCode, async (input, { origin, identify }) =>
+    signInWithCode(context, input, { origin, viewer: await identify() }),
+  );
+  api.serveOpen(refreshAccess, async ({ refreshToken }) => ({
+    accessToken: await renewAccess(context, refreshToken),
+  }));
+  api.serveOpen(logOut, ({ refreshToken }) => closeSession(context, refreshToken));
+  api.serve(getAccount, (_, caller) => readAccount(context, caller));
+}

@@ -1,0 +1,21 @@
+import type { Context } from "@/core/context";
+import type { Job } from "@/core/jobs";
+import type { Api } from "@/http/api";
+import { sweepSignInsJob } from "./auth/jobs";
+import { authRoutes } from "./auth/routes";
+import { sweepMediaJob } from "./media/jobs";
+import { mediaRoutes } from "./media/routes";
+import { memberRoutes } from "./members/routes";
+import { placeRoutes } from "./places/routes";
+import { postRoutes } from "./posts/routes";
+
+export const ROUTES: ((api: Api, context: Context) => void)[] = [
+  // From the lowest layer up.
+  mediaRoutes,
+  placeRoutes,
+  memberRoutes,
+  authRoutes,
+  postRoutes,
+];
+
+export const JOBS: Job[] = [sweepMediaJob, sweepSignInsJob];

@@ -1,0 +1,32 @@
+import geohash from "ngeohash";
+import { EARTH_RADIUS_KM, type Position } from "@wayflag/contract/geo";
+
+const MOST_CELLS = 32;
+const DEGREES = 180 / Math.PI;
+
+/** Geohash prefixes whose cells together hold the whole circle, also across 180° and the poles. */
+export function coverCircle({ lat, lng }: Position, radiusKm: number): string[] {
+  const arc = radiusKm / EARTH_RADIUS_KM;
+  const [south, north] = [Math.max(-90, lat - arc * DEGREES), Math.min(90, lat + arc * DEGREES)];
+  const holdsPole = south === -90 || north === 90;
+  const halfWidth = holdsPole ? 180 : Math.asin(Math.sin(arc) / Math.cos(lat / DEGREES)) * DEGREES;
+
+  for (let length = 6; ; length--) {
+    const [columnCount, rowCount] = [2 ** Math.ceil(length * 2.5), 2 ** Math.floor(length * 2.5)];
+    const [width, height] = [360 / columnCount, 180 / rowCount];
+    const firstRow = Math.floor((south + 90) / height);
+    const rows = Math.min(rowCount - 1, Math.floor((north + 90) / height)) - firstRow + 1;
+    const firstColumn = Math.floor((lng - halfWidth + 180) / width);
+    const columns = Math.min(
+      columnCount,
+      Math.floor((lng + halfWidth + 180) / width) - firstColumn + 1,
+    );
+    if (rows * columns > MOST_CELLS) continue;
+
+    return Array.from({ length: rows * columns }, (_, cell) => {
+      const row = firstRow + Math.floor(cell / columns);
+      const column = (firstColumn + (cell % columns) + columnCount) % columnCount;
+      return geohash.encode((row + 0.5) * height - 90, (column + 0.5) * width - 180, length);
+    });
+  }
+}

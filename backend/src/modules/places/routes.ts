@@ -1,0 +1,9 @@
+import { reversePlace, searchPlaces } from "@wayflag/contract/places";
+import type { Context } from "@/core/context";
+import type { Api } from "@/http/api";
+import { nameThePosition, searchByName } from "./service";
+
+export function placeRoutes(api: Api, { db }: Context): void {
+  api.serve(reversePlace, (at) => nameThePosition(db, at));
+  api.serve(searchPlaces, ({ q }) => searchByName(db, q));
+}

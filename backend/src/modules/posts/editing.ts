@@ -1,0 +1,62 @@
+import type { z } from "zod";
+import { notFound, Refusal } from "@wayflag/contract/errors";
+import type { editPost, Post } from "@wayflag/contract/posts";
+import type { Caller, Context, Viewer } from "@/core/context";
+import type { Queries } from "@/core/database";
+import { admitEdit, spendId } from "@/core/repeatable-writes";
+import { setHeldItems } from "@/modules/media/items";
+import { sweepUploads } from "@/modules/media/uploads";
+import { settlePlace } from "@/modules/places/service";
+import { readPost } from "./reading";
+import { deletePostRow, lockVisiblePost, updatePost, type PostRow } from "./repository";
+
+async function lockOwnPost(tx: Queries, id: string, memberId: string): Promise<PostRow> {
+  const post = await lockVisiblePost(tx, id, memberId);
+  if (!post) throw notFound("post");
+  if (post.authorId !== memberId)
+    throw new Refusal("forbidden", "Only its author can change a post.");
+  return post;
+}
+
+export async function changePost(
+  context: Context,
+  edit: z.output<typeof editPost.input>,
+  caller: Caller,
+): Promise<Post> {
+  const { id, caption, visibility, media } = edit;
+  const ownerId = caller.viewer.memberId;
+  await context.db.transaction(async (tx) => {
+    const { version } = await lockOwnPost(tx, id, ownerId);
+    if (!(await admitEdit(tx, edit, { kind: "post", ownerId, version }))) return;
+    const keepsPlace = edit.placeId === undefined && edit.placeAt === undefined;
+    const placeId = keepsPlace ? undefined : await settlePlace(tx, edit);
+    if (media) await setHeldItems(tx, { holderId: id, ownerId }, media);
+    await updatePost(tx, id, {
+      caption,
+      visibility,
+      placeId,
+      version: version + 1,
+      editedAt: new Date(),
+    });
+  });
+  if (media) await sweepUploads(context);
+  const post = await readPost(context, id, caller);
+  if (!post) throw notFound("post");
+  return post;
+}
+
+/** The caller has locked the post, and runs `sweepUploads` after the transaction. */
+export async function removePost(tx: Queries, { id, authorId }: PostRow): Promise<void> {
+  await setHeldItems(tx, { holderId: id, ownerId: authorId }, []);
+  await deletePostRow(tx, id);
+}
+
+export async function removeOwnPost(
+  context: Context,
+  id: string,
+  { memberId }: Viewer,
+): Promise<void> {
+  await spendId(context.db, { id, kind: "post", ownerId: memberId });
+  await context.db.transaction(async (tx) => removePost(tx, await lockOwnPost(tx, id, memberId)));
+  await sweepUploads(context);
+}

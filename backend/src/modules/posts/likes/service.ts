@@ -1,0 +1,20 @@
+import { notFound } from "@wayflag/contract/errors";
+import type { Post } from "@wayflag/contract/posts";
+import type { Context, Viewer } from "@/core/context";
+import { lockVisiblePost, updatePost } from "../repository";
+import { writeLike } from "./repository";
+
+export function setLiked(
+  { db }: Context,
+  postId: string,
+  { memberId }: Viewer,
+  liked: boolean,
+): Promise<Pick<Post, "liked" | "likeCount">> {
+  return db.transaction(async (tx) => {
+    const post = await lockVisiblePost(tx, postId, memberId);
+    if (!post) throw notFound("post");
+    const likeCount = post.likeCount + (await writeLike(tx, postId, memberId, liked));
+    if (likeCount !== post.likeCount) await updatePost(tx, postId, { likeCount });
+    return { liked, likeCount };
+  });
+}

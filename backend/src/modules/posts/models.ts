@@ -1,0 +1,64 @@
+import { sql } from "drizzle-orm";
+import { index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import type { PostStatus, Visibility } from "@wayflag/contract/posts";
+import { instant, prefixText } from "@/core/columns";
+import { memberReference } from "@/modules/members/models";
+import { places } from "@/modules/places/models";
+
+export const posts = pgTable(
+  "posts",
+  {
+    id: uuid().primaryKey(),
+    authorId: memberReference(),
+    caption: text().notNull(),
+    placeId: prefixText().references(() => places.id),
+    visibility: text().$type<Visibility>().notNull(),
+    status: text().$type<PostStatus>().notNull(),
+    failureReason: text(),
+    likeCount: integer().notNull().default(0),
+    commentCount: integer().notNull().default(0),
+    version: integer().notNull().default(1),
+    /** The server's time of publication. */
+    createdAt: instant().notNull().defaultNow(),
+    editedAt: instant(),
+  },
+  (table) => [
+    index("posts_feed")
+      .on(table.createdAt, table.id)
+      .where(sql`${table.visibility} = 'public' and ${table.status} = 'published'`),
+    index("posts_by_author").on(table.authorId, table.createdAt, table.id),
+    index("posts_by_place").on(table.placeId, table.createdAt, table.id),
+  ],
+);
+
+export const likes = pgTable(
+  "likes",
+  {
+    postId: uuid()
+      .notNull()
+      .references(() => posts.id, { onDelete: "cascade" }),
+    memberId: memberReference(),
+    createdAt: instant().notNull().defaultNow(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.postId, table.memberId] }),
+    index("likes_by_member").on(table.memberId),
+  ],
+);
+
+export const comments = pgTable(
+  "comments",
+  {
+    id: uuid().primaryKey(),
+    postId: uuid()
+      .notNull()
+      .references(() => posts.id, { onDelete: "cascade" }),
+    authorId: memberReference(),
+    text: text().notNull(),
+    createdAt: instant().notNull().defaultNow(),
+  },
+  (table) => [
+    index("comments_by_post").on(table.postId, table.createdAt, table.id),
+    index("comments_by_author").on(table.authorId),
+  ],
+);

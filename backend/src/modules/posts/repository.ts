@@ -1,0 +1,127 @@
+import { and, eq, sql, type SQL } from "drizzle-orm";
+import { perDatabase, type Database, type Queries } from "@/core/database";
+import { beforeCursor, newestPage, type TimeCursor } from "@/core/paging";
+import { mediaItems } from "@/modules/media/models";
+import { shownItemsOf, type ItemRow, type ShownItem } from "@/modules/media/repository";
+import { members } from "@/modules/members/models";
+import { bylineColumns, type BylineRow } from "@/modules/members/repository";
+import { places } from "@/modules/places/models";
+import { placeColumns, type ShownPlace } from "@/modules/places/repository";
+import { likes, posts } from "./models";
+import { postIsPublic, postVisibleTo } from "./visibility";
+
+export type PostRow = typeof posts.$inferSelect;
+
+const postColumns = {
+  id: posts.id,
+  status: posts.status,
+  failureReason: posts.failureReason,
+  visibility: posts.visibility,
+  caption: posts.caption,
+  likeCount: posts.likeCount,
+  commentCount: posts.commentCount,
+  version: posts.version,
+  createdAt: posts.createdAt,
+  editedAt: posts.editedAt,
+};
+
+export interface ShownPost extends Pick<PostRow, keyof typeof postColumns> {
+  author: BylineRow;
+  place: ShownPlace | null;
+  media: ShownItem[];
+  liked: boolean;
+}
+
+type PostQuery<Values> = (
+  db: Database,
+  values: Values & { viewerId: string | null },
+) => Promise<ShownPost[]>;
+
+const viewerId = sql.placeholder("viewerId");
+
+/** Prepares a read of whole posts, newest first, that holds only those the viewer may see. */
+export function postQuery<Values extends object>(
+  name: string,
+  ...conditions: SQL[]
+): PostQuery<Values> {
+  const statement = perDatabase((db) =>
+    db
+      .select({
+        ...postColumns,
+        author: bylineColumns,
+        place: placeColumns,
+        media: shownItemsOf(posts.id, viewerId),
+        liked: sql<boolean>`exists (select from ${likes} where ${likes.postId} = ${posts.id} and ${likes.memberId} = ${viewerId}::uuid)`,
+      })
+      .from(posts)
+      .innerJoin(members, eq(members.id, posts.authorId))
+      .leftJoin(places, eq(places.id, posts.placeId))
+      .where(and(postVisibleTo(viewerId), ...conditions))
+      .orderBy(newestPage(posts))
+      .prepare(name),
+  );
+  return (db, values) => statement(db).execute(values);
+}
+
+export const findPost = postQuery<{ id: string }>("post", eq(posts.id, sql.placeholder("id")));
+
+export const findFeedPage = postQuery<TimeCursor>("feed_page", postIsPublic, beforeCursor(posts));
+
+export const findAuthorPage = postQuery<TimeCursor & { authorId: string }>(
+  "author_page",
+  eq(posts.authorId, sql.placeholder("authorId")),
+  beforeCursor(posts),
+);
+
+const visibleItem = perDatabase((db) =>
+  db
+    .select({ type: mediaItems.type, storageKey: mediaItems.storageKey })
+    .from(mediaItems)
+    .innerJoin(posts, eq(posts.id, mediaItems.holderId))
+    .where(
+      and(
+        eq(mediaItems.id, sql.placeholder("mediaId")),
+        eq(posts.id, sql.placeholder("id")),
+        postVisibleTo(viewerId),
+      ),
+    )
+    .prepare("post_item"),
+);
+
+export async function findVisibleItem(
+  db: Database,
+  values: { id: string; mediaId: string; viewerId: string | null },
+): Promise<Pick<ItemRow, "type" | "storageKey"> | undefined> {
+  const [item] = await visibleItem(db).execute(values);
+  return item;
+}
+
+export async function insertPost(db: Queries, post: typeof posts.$inferInsert): Promise<void> {
+  await db.insert(posts).values(post);
+}
+
+/** Holds the post until the transaction ends, so that writes to it take turns. */
+export async function lockVisiblePost(
+  tx: Queries,
+  id: string,
+  memberId: string,
+): Promise<PostRow | undefined> {
+  const [row] = await tx
+    .select()
+    .from(posts)
+    .where(and(eq(posts.id, id), postVisibleTo(memberId)))
+    .for("no key update");
+  return row;
+}
+
+export async function updatePost(
+  tx: Queries,
+  id: string,
+  changes: Partial<PostRow>,
+): Promise<void> {
+  await tx.update(posts).set(changes).where(eq(posts.id, id));
+}
+
+export async function deletePostRow(tx: Queries, id: string): Promise<void> {
+  await tx.delete(posts).where(eq(posts.id, id));
+}

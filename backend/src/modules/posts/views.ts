@@ -1,0 +1,26 @@
+import { API_BASE } from "@wayflag/contract/endpoint";
+import type { Post } from "@wayflag/contract/posts";
+import type { Context, Reader } from "@/core/context";
+import { timePageOf, type Page } from "@/core/paging";
+import { issueFilePass } from "@/modules/auth/file-passes";
+import { itemView } from "@/modules/media/views";
+import { bylineView } from "@/modules/members/views";
+import { placeView } from "@/modules/places/views";
+import type { ShownPost } from "./repository";
+
+export function postView(context: Context, row: ShownPost, { viewer, origin }: Reader): Post {
+  const isPublic = row.visibility === "public" && row.status === "published";
+  const pass = viewer && !isPublic ? issueFilePass(context, viewer, row.id) : undefined;
+  return {
+    ...row,
+    author: bylineView(row.author, origin),
+    place: row.place && placeView(row.place),
+    media: row.media.map((item) => itemView(item, `${origin}${API_BASE}/posts/${row.id}`, pass)),
+    createdAt: row.createdAt.toISOString(),
+    editedAt: row.editedAt?.toISOString() ?? null,
+  };
+}
+
+export function postPage(context: Context, rows: ShownPost[], reader: Reader): Page<Post[]> {
+  return timePageOf(rows).with((shown) => shown.map((row) => postView(context, row, reader)));
+}

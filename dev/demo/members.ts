@@ -1,0 +1,20 @@
+export const DEMO_PASSWORD = "wayflag-demo";
+
+export const DEMO_MEMBERS = [
+  {
+    email: "demo@example.com",
+    displayName: "Demo One",
+    bio: "A demo account. Slow trains and early light.",
+  },
+  { email: "demo2@example.com", displayName: "Demo Two", bio: "A demo account. Deserts, mostly." },
+  {
+    email: "demo3@example.com",
+    displayName: "Demo Three",
+    bio: "A demo account. Never far from the sea.",
+  },
+  {
+    email: "demo4@example.com",
+    displayName: "Demo Four",
+    bio: "A demo account. Cities after dark.",
+  },
+];

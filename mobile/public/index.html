@@ -1,0 +1,34 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>Wayflag</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      /* Grids and carousels are laid out to the column's full width. */
+      * {
+        scrollbar-width: none;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Wayflag needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

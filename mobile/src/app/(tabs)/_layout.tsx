@@ -1,0 +1,25 @@
+import { Tabs } from "expo-router/js-tabs";
+import type { ReactNode } from "react";
+import { TabBar } from "@/components/TabBar";
+import { TabScene } from "@/components/TabScene";
+import { MembersOnly } from "@/features/auth/components/MembersOnly";
+import { asMember } from "@/features/auth/stores/sign-in-sheet";
+import { OutboxChip } from "@/features/compose/components/OutboxChip";
+
+export default function TabsLayout(): ReactNode {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => (
+        <TabScene>
+          {route.name === "index" ? children : <MembersOnly>{children}</MembersOnly>}
+        </TabScene>
+      )}
+      tabBar={(props) => (
+        <TabBar {...props} gate={asMember}>
+          <OutboxChip />
+        </TabBar>
+      )}
+    />
+  );
+}

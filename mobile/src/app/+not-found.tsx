@@ -1,0 +1,1 @@
+export { WrongTurnScreen as default } from "@/components/Mishaps";

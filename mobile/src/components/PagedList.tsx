@@ -1,0 +1,57 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { useTransition, type ReactElement, type ReactNode, type Ref } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import type { Paged } from "@/lib/cache/use-paged";
+import { useColors } from "@/lib/theme";
+import { Button } from "./Button";
+import { NotLoaded } from "./NotLoaded";
+
+export interface PagedListProps<Row> extends FlashListProps<Row> {
+  /** Where the rows in `data` come from. */
+  source: Pick<Paged<unknown, unknown>, "query" | "refresh">;
+  skeleton: ReactElement;
+  empty: ReactElement;
+  ref?: Ref<FlashListRef<Row>>;
+}
+
+/** A list with infinite scroll, pull to refresh, and its loading, empty and failed states. */
+export function PagedList<Row extends { id: string }>({
+  source: { query, refresh },
+  skeleton,
+  empty,
+  ...list
+}: PagedListProps<Row>): ReactNode {
+  const colors = useColors();
+  const [refreshing, startRefresh] = useTransition();
+  const loadMore = (): void =>
+    void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage());
+
+  return (
+    <FlashList
+      keyExtractor={(row) => row.id}
+      refreshing={refreshing}
+      onRefresh={() => startRefresh(refresh)}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1.5}
+      keyboardShouldPersistTaps="handled"
+      // New rows belong in view at the top, not above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListEmptyComponent={query.data ? empty : <NotLoaded query={query} skeleton={skeleton} />}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {query.isFetchingNextPage ? (
+            <ActivityIndicator aria-label="Loading more" color={colors.quiet} />
+          ) : (
+            query.hasNextPage && <Button label="Load more" look="link" onPress={loadMore} />
+          )}
+        </View>
+      }
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Tall enough for the last row to scroll clear of the progress chip.
+  footer: { minHeight: 68, alignItems: "center", justifyContent: "center" },
+});

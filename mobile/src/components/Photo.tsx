@@ -1,0 +1,49 @@
+import { Image, type ImageProps } from "expo-image";
+import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import type { MediaItem } from "@wayflag/contract/media";
+import { useOnline } from "@/lib/connection";
+
+interface Props extends Pick<ImageProps, "style" | "contentFit"> {
+  item: MediaItem;
+  /** 360 px for grids, 1080 px for the feed, or the whole photo. A video shows its poster. */
+  size: "thumbnail" | "preview" | "full";
+  /** Leave it out where the control around the photo has a label. */
+  label?: string;
+}
+
+/** A served photo, blurred in from its thumbhash. It fills its parent unless `style` sizes it. */
+export function Photo({
+  item,
+  size,
+  label = "",
+  contentFit = "cover",
+  style = StyleSheet.absoluteFill,
+}: Props): ReactNode {
+  const online = useOnline();
+  const [failedUri, setFailedUri] = useState<string>();
+  const uri = {
+    thumbnail: item.thumbnailUrl,
+    preview: item.previewUrl,
+    full: item.type === "photo" ? item.url : item.previewUrl,
+  }[size];
+  // Without a source the blur stays, and getting it back makes the image load again.
+  const waitsForConnection = failedUri === uri && !online;
+
+  return (
+    <Image
+      // A private file's URL changes every half hour; its picture doesn't.
+      source={waitsForConnection ? null : { uri, cacheKey: `${item.id}.${size}` }}
+      placeholder={item.thumbhash ? { thumbhash: item.thumbhash } : null}
+      recyclingKey={item.id}
+      contentFit={contentFit}
+      placeholderContentFit={contentFit}
+      draggable={false}
+      transition={120}
+      accessibilityLabel={label}
+      accessible={label !== ""}
+      onError={() => setFailedUri(uri)}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { SafeAreaView, type Edge } from "react-native-safe-area-context";
+import { themed } from "@/lib/theme";
+
+interface Props {
+  children: ReactNode;
+  /** The edges to keep clear. A tab passes only the top, since the tab bar covers the bottom. */
+  edges?: Edge[];
+}
+
+/** A page that stays clear of the system's bars and the keyboard. */
+export function Screen({ children, edges = ["top", "bottom"] }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <SafeAreaView edges={edges} style={styles.page}>
+        {children}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({ page: { flex: 1, backgroundColor: colors.page } }),
+);

@@ -1,0 +1,26 @@
+import { create } from "zustand";
+import { useCurrentSpace } from "@/lib/space/current-space";
+import type { MemberSpace } from "@/lib/space/member-space";
+import { toastFailure } from "@/lib/toast";
+
+type MemberAction = (space: MemberSpace) => unknown;
+
+/** While the sheet is open, this holds what the guest was about to do. */
+export const useSignInSheet = create<{ resume: MemberAction } | null>(() => null);
+
+/** Runs the action now for a member, and for a guest once they have signed in. */
+export function asMember(action: MemberAction): void {
+  const space = useCurrentSpace.getState();
+  if (space) toastFailure(Promise.resolve(action(space)));
+  else useSignInSheet.setState({ resume: action }, true);
+}
+
+export function openSignInSheet(): void {
+  asMember(() => undefined);
+}
+
+export function closeSignInSheet(): void {
+  const sheet = useSignInSheet.getState();
+  useSignInSheet.setState(null, true);
+  if (sheet && useCurrentSpace.getState()) asMember(sheet.resume);
+}

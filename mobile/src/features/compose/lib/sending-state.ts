@@ -1,0 +1,32 @@
+import type { Entry, Progress } from "@/lib/outbox/errand";
+
+export interface SendingState {
+  words: string;
+  /** From 0 to 1, while bytes are going up. */
+  share?: number;
+}
+
+function describeProgress(progress: Progress): SendingState {
+  if (progress.stage === "uploading") {
+    const share = progress.sentBytes / progress.totalBytes;
+    return {
+      words: `Uploading ${progress.file} of ${progress.files} · ${Math.floor(share * 100)}%`,
+      share,
+    };
+  }
+  return progress.stage === "preparing"
+    ? { words: "Preparing…" }
+    : { words: "Publishing…", share: 1 };
+}
+
+/** How far a draft in the outbox has come. */
+export function sendingState(
+  entry: Entry,
+  progress: Progress | undefined,
+  online: boolean,
+): SendingState {
+  if (entry.failed) return { words: `Not sent. ${entry.failed.reason}` };
+  if (!online) return { words: "Waiting for a connection" };
+  if (progress) return describeProgress(progress);
+  return { words: entry.failures > 0 ? "Upload failed · trying again soon" : "Sending…" };
+}

@@ -1,0 +1,78 @@
+import { z } from "zod";
+import { position, type Position } from "@wayflag/contract/geo";
+import { mediaItem } from "@wayflag/contract/media";
+import { place, type PlaceChoice } from "@wayflag/contract/places";
+import { visibility } from "@wayflag/contract/posts";
+import type { CollectionKind } from "@/lib/collection";
+
+const onDevice = z.object({
+  id: z.string(),
+  width: z.number(),
+  height: z.number(),
+  takenAt: z.string(),
+  position: position.nullable(),
+});
+
+export const devicePhoto = onDevice.extend({
+  type: z.literal("photo"),
+  /** The untouched original. */
+  fileKey: z.string(),
+  /** A smaller JPEG that any screen can show, whatever the original's format. */
+  previewKey: z.string(),
+  filterId: z.string().nullable(),
+});
+export type DevicePhoto = z.infer<typeof devicePhoto>;
+
+/** An item that is on the server already. */
+export const postedItem = z.object({ type: z.literal("posted"), id: z.string(), media: mediaItem });
+
+const draftItem = z.discriminatedUnion("type", [devicePhoto, postedItem]);
+export type DraftItem = z.infer<typeof draftItem>;
+
+const draftPlace = z.discriminatedUnion("by", [
+  /** Follows the first item that has a position. */
+  z.object({ by: z.literal("position") }),
+  /** The member's own choice, which nothing overwrites. Null is their choice of no place. */
+  z.object({ by: z.literal("member"), place: place.nullable() }),
+]);
+
+export const draft = z.object({
+  id: z.string(),
+  postId: z.string(),
+  /** For an edit, the version of the post that it began from. Null for a new post. */
+  baseVersion: z.number().nullable(),
+  items: z.array(draftItem),
+  caption: z.string(),
+  place: draftPlace,
+  visibility,
+  /** Null until the member has put something into it. */
+  changedAt: z.number().nullable(),
+  /** True once a request to publish has left the device, whether or not it arrived. */
+  mayBeOnServer: z.boolean(),
+});
+export type Draft = z.infer<typeof draft>;
+
+export const DRAFTS: CollectionKind<Draft> = { name: "drafts", schema: draft };
+
+export function isEdit({ baseVersion }: Draft): boolean {
+  return baseVersion !== null;
+}
+
+export function holdsWork({ changedAt, items, caption }: Draft): boolean {
+  return changedAt !== null && (items.length > 0 || caption.trim() !== "");
+}
+
+export function capturePosition({ items }: Draft): Position | undefined {
+  return items.flatMap((item) => (item.type === "posted" ? [] : (item.position ?? [])))[0];
+}
+
+export function placeChoiceOf(given: Draft): PlaceChoice {
+  return given.place.by === "member"
+    ? { placeId: given.place.place?.id ?? null }
+    : { placeAt: capturePosition(given) };
+}
+
+/** The keys of the files that an item's uploads are made from. */
+export function sourceKeysOf(item: DraftItem): string[] {
+  return item.type === "photo" ? [item.fileKey] : [];
+}

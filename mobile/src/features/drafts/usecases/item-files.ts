@@ -1,0 +1,32 @@
+import { z } from "zod";
+import type { MemberSpace } from "@/lib/space/member-space";
+import { sourceKeysOf, type DraftItem } from "../lib/draft";
+
+const parcel = z.object({
+  /** The key of the source file. */
+  id: z.string(),
+  filterId: z.string().nullable(),
+  /** The file that goes up: a photo's export, or a video segment itself. */
+  fileKey: z.string(),
+  bytes: z.number(),
+  /** Set once the server has it, so that it is never sent again. */
+  storageKey: z.string().optional(),
+});
+export type Parcel = z.infer<typeof parcel>;
+
+/** Files that are ready to go up, or have gone. */
+export const PARCELS = { name: "parcels", schema: parcel };
+
+/** Removes all that the device keeps for these items. */
+export async function removeItemFiles(space: MemberSpace, items: DraftItem[]): Promise<void> {
+  const parcels = space.collection(PARCELS);
+  for (const item of items) {
+    if (item.type !== "posted") await space.files.remove(item.previewKey);
+    for (const sourceKey of sourceKeysOf(item)) {
+      const packed = await parcels.readStored(sourceKey);
+      if (packed) await space.files.remove(packed.fileKey);
+      await space.files.remove(sourceKey);
+      await parcels.remove(sourceKey);
+    }
+  }
+}

@@ -1,0 +1,121 @@
+import type { NewOrKeptItem } from "@wayflag/contract/media";
+import { isRefusal } from "@/lib/api/failures";
+import type { FileStore } from "@/lib/device/types";
+import { stopIfAborted, type Attempt } from "@/lib/outbox/errand";
+import type { MemberSpace } from "@/lib/space/member-space";
+import { sourceKeysOf, type DevicePhoto, type DraftItem } from "../lib/draft";
+import { PARCELS, type Parcel } from "./item-files";
+
+/** Stores the photo as it is to be posted, filtered and resized, under `targetKey`. */
+export type ExportPhoto = (
+  files: FileStore,
+  photo: DevicePhoto,
+  targetKey: string,
+) => Promise<void>;
+
+export interface Shipment extends Attempt {
+  space: MemberSpace;
+  exportPhoto: ExportPhoto;
+  items: DraftItem[];
+}
+
+async function pack(
+  { space, exportPhoto, signal }: Shipment,
+  item: DraftItem,
+  sourceKey: string,
+): Promise<Parcel> {
+  stopIfAborted(signal);
+  const parcels = space.collection(PARCELS);
+  const filterId = item.type === "photo" ? item.filterId : null;
+  const packed = await parcels.readStored(sourceKey);
+  if (packed?.filterId === filterId) return packed;
+
+  const fileKey = item.type === "photo" ? `${sourceKey}.export.jpg` : sourceKey;
+  if (item.type === "photo") await exportPhoto(space.files, item, fileKey);
+  const parcel = { id: sourceKey, filterId, fileKey, bytes: await space.files.sizeOf(fileKey) };
+  await parcels.put(parcel);
+  return parcel;
+}
+
+/** Gives the storage key of each source file. */
+async function uploadFiles(shipment: Shipment): Promise<Map<string, string>> {
+  const { space, items, signal, report } = shipment;
+  report({ stage: "preparing" });
+  const parcels: Parcel[] = [];
+  for (const item of items) {
+    for (const sourceKey of sourceKeysOf(item)) parcels.push(await pack(shipment, item, sourceKey));
+  }
+
+  const totalBytes = parcels.reduce((sum, { bytes }) => sum + bytes, 0);
+  const storageKeys = new Map<string, string>();
+  let bytesBefore = 0;
+  for (const [index, parcel] of parcels.entries()) {
+    const onProgress = (sent: number, total: number): void =>
+      report({
+        stage: "uploading",
+        file: index + 1,
+        files: parcels.length,
+        sentBytes: bytesBefore + (parcel.bytes * sent) / total,
+        totalBytes,
+      });
+    let { storageKey } = parcel;
+    if (!storageKey) {
+      onProgress(0, 1);
+      storageKey = await space.api.upload({
+        uri: await space.files.uriOf(parcel.fileKey),
+        signal,
+        onProgress,
+      });
+      await space.collection(PARCELS).put({ ...parcel, storageKey });
+    }
+    storageKeys.set(parcel.id, storageKey);
+    bytesBefore += parcel.bytes;
+  }
+  stopIfAborted(signal);
+  report({ stage: "finishing" });
+  return storageKeys;
+}
+
+function describeItem(item: DraftItem, [storageKey = ""]: string[]): NewOrKeptItem {
+  if (item.type === "posted") return { id: item.id };
+  return {
+    id: item.id,
+    type: "photo",
+    takenAt: item.takenAt,
+    ...item.position,
+    storageKey,
+    filterId: item.filterId,
+  };
+}
+
+/** Uploads what isn't up yet, then calls `send` with the items as the API takes them. */
+export async function sendWithItems<Result>(
+  shipment: Shipment,
+  send: (media: NewOrKeptItem[]) => Promise<Result>,
+): Promise<Result> {
+  async function attempt(): Promise<Result> {
+    const storageKeys = await uploadFiles(shipment);
+    return send(
+      shipment.items.map((item) =>
+        describeItem(
+          item,
+          sourceKeysOf(item).flatMap((key) => storageKeys.get(key) ?? []),
+        ),
+      ),
+    );
+  }
+
+  try {
+    return await attempt();
+  } catch (error) {
+    if (!isRefusal(error, "upload_missing")) throw error;
+    // The server sweeps uploads that wait for a week, and names those that it no longer has.
+    const parcels = shipment.space.collection(PARCELS);
+    for (const sourceKey of shipment.items.flatMap(sourceKeysOf)) {
+      const parcel = await parcels.readStored(sourceKey);
+      if (parcel?.storageKey && error.fields?.[parcel.storageKey])
+        await parcels.put({ ...parcel, storageKey: undefined });
+    }
+    return attempt();
+  }
+}

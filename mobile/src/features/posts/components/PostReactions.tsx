@@ -1,0 +1,45 @@
+import Heart from "lucide-react-native/icons/heart";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { Post } from "@wayflag/contract/posts";
+import { Glyph } from "@/components/Glyph";
+import { Tap } from "@/components/Tap";
+import { Text } from "@/components/Text";
+import { counted, formatCount } from "@/lib/wording";
+import { likeAsMember } from "../usecases/post-actions";
+
+export function PostReactions({
+  post,
+  onComment,
+}: {
+  post: Post;
+  onComment: () => void;
+}): ReactNode {
+  const { id, liked, likeCount, commentCount } = post;
+  return (
+    <View style={styles.reactions}>
+      <Tap
+        aria-label={`${liked ? "Unlike" : "Like"}, ${counted(likeCount, "like")}`}
+        onPress={() => likeAsMember(id, !liked)}
+        style={styles.reaction}
+      >
+        <Glyph icon={Heart} tone={liked ? "accent" : "text"} filled={liked} />
+        <Text variant="strong">{formatCount(likeCount)}</Text>
+      </Tap>
+      <Tap
+        aria-label={`Comment, ${counted(commentCount, "comment")}`}
+        onPress={onComment}
+        style={styles.reaction}
+      >
+        <Glyph icon={MessageCircle} />
+        <Text variant="strong">{formatCount(commentCount)}</Text>
+      </Tap>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  reactions: { flexDirection: "row", gap: 16 },
+  reaction: { flexDirection: "row", alignItems: "center", gap: 6 },
+});

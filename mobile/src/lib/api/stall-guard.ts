@@ -1,0 +1,32 @@
+import type { Clock } from "@/lib/clock";
+import type { SendFile } from "@/lib/device/types";
+
+const STALL_MS = 30_000;
+
+/** Bytes count as sent once the system has buffered them, so the last ones may be far from there. */
+const LAST_BYTES_MS = 150_000;
+
+/** An upload has no time limit. It fails only when it stops moving. */
+export function guardAgainstStalls(sendFile: SendFile, clock: Clock): SendFile {
+  return async ({ signal, onProgress, ...transfer }) => {
+    const controller = new AbortController();
+    const abort = (): void => controller.abort();
+    if (signal.aborted) abort();
+    signal.addEventListener("abort", abort);
+    let cancelAlarm = clock.after(STALL_MS, abort);
+    try {
+      return await sendFile({
+        ...transfer,
+        signal: controller.signal,
+        onProgress(sentBytes, totalBytes) {
+          cancelAlarm();
+          cancelAlarm = clock.after(sentBytes < totalBytes ? STALL_MS : LAST_BYTES_MS, abort);
+          onProgress(sentBytes, totalBytes);
+        },
+      });
+    } finally {
+      cancelAlarm();
+      signal.removeEventListener("abort", abort);
+    }
+  };
+}

@@ -1,0 +1,44 @@
+import { createStore, del, get, set } from "idb-keyval";
+import type { FileStore } from "./types";
+
+export function openFiles(name: string): FileStore {
+  const store = createStore(`wayflag.${name}`, "files");
+  const objectUrls = new Map<string, string>();
+
+  async function blobOf(key: string): Promise<Blob> {
+    const blob = await get<Blob>(key, store);
+    if (!blob) throw new Error(`No file is stored under ${key}`);
+    return blob;
+  }
+
+  function forgetUrl(key: string): void {
+    URL.revokeObjectURL(objectUrls.get(key) ?? "");
+    objectUrls.delete(key);
+  }
+
+  return {
+    async save(key, uri) {
+      await set(key, await (await fetch(uri)).blob(), store);
+      forgetUrl(key);
+    },
+    async uriOf(key) {
+      const blob = await blobOf(key);
+      const url = objectUrls.get(key) ?? URL.createObjectURL(blob);
+      objectUrls.set(key, url);
+      return url;
+    },
+    sizeOf: async (key) => (await blobOf(key)).size,
+    async remove(key) {
+      await del(key, store);
+      forgetUrl(key);
+    },
+  };
+}
+
+export async function readBytes(uri: string): Promise<ArrayBuffer> {
+  return (await fetch(uri)).arrayBuffer();
+}
+
+export function releaseTemporary(uri: string): void {
+  URL.revokeObjectURL(uri);
+}

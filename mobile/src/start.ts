@@ -1,0 +1,20 @@
+import "@/lib/device/random";
+import { keepReportingSignOuts } from "@/features/auth/usecases/sign-out";
+import { composeHandlers } from "@/features/compose/handlers";
+import { exportPhoto } from "@/features/editor/usecases/export-photo";
+import { postHandlers } from "@/features/posts/handlers";
+import { watchConnection } from "@/lib/connection";
+import { followSignIn } from "@/lib/space/current-space";
+
+/** Starts what runs outside React, and gives the outbox each feature's handlers. */
+export function startApp(): void {
+  watchConnection();
+  keepReportingSignOuts();
+  followSignIn((space) => {
+    space.startSending([
+      // One line for each feature that sends.
+      ...postHandlers(space),
+      ...composeHandlers(space, exportPhoto),
+    ]);
+  });
+}

@@ -1,0 +1,142 @@
+import { randomUUID } from "node:crypto";
+import { expect, test } from "../support/journey";
+import { KYOTO, makePhoto } from "../support/photos";
+import { button, chooseFiles, jpegFile, openTab, sheet, shown } from "../support/steps";
+
+async function openNewestPost(page) {
+  await button(page, "Refresh").click();
+  await button(page, /^Photo by/)
+    .first()
+    .click();
+  await expect(page.getByRole("heading", { name: "Comments" })).toBeVisible();
+}
+
+async function startEditing(page) {
+  await openNewestPost(page);
+  await button(page, "Post options").click();
+  await button(page, "Edit").click();
+}
+
+test("Acceptance 8, Editing a published post: a new place and photo show, marked edited", async ({
+  page,
+  member,
+}) => {
+  const { id } = await member.publish({ placeAt: KYOTO });
+  await startEditing(page);
+  await button(page, /^Kyoto/).click();
+  await page.getByLabel("Search for a place").fill("osaka");
+  await button(sheet(page), /^Osaka/).click();
+  await chooseFiles(page, button(page, /^Add more/), [jpegFile(await makePhoto())]);
+  await expect(button(page, "Item 2 of 2")).toBeVisible();
+  await button(page, "Save changes").click();
+
+  await expect(shown(page, "1 / 2")).toBeVisible();
+  await expect(shown(page, "edited")).toBeVisible();
+  await expect(page.getByRole("link", { name: /^Osaka/ })).toBeVisible();
+  expect((await member.get(`/posts/${id}`)).data).toMatchObject({
+    place: { name: "Osaka" },
+    media: { length: 2 },
+  });
+  await button(page, "Back").click();
+  await expect(page.getByRole("article")).toContainText(/edited.*Osaka/);
+});
+
+test("an edit on a stale copy is refused, and the member keeps what they wrote", async ({
+  page,
+  member,
+  watchdog,
+}) => {
+  watchdog.allow(/409/);
+  const { id } = await member.publish({ caption: "First" });
+  const caption = async () => (await member.get(`/posts/${id}`)).data.caption;
+  await startEditing(page);
+  await page.getByLabel("Caption").fill("Written here");
+  await member.patch(`/posts/${id}`, { caption: "Written elsewhere" });
+  await button(page, "Save changes").click();
+  await button(page, "Back").click();
+
+  await button(page, /not sent/).click();
+  await button(page, /Written here.*changed elsewhere/).click();
+  expect(await caption()).toBe("Written elsewhere");
+  await button(page, /^Review and use my version/).click();
+  await button(page, "Save changes").click();
+  await expect.poll(caption).toBe("Written here");
+});
+
+test("deleting a post empties every list and removes its files", async ({
+  page,
+  member,
+  server,
+}) => {
+  await member.publish();
+  await openTab(page, "Me");
+  await expect(button(page, /^Photo by/)).toBeVisible();
+  await openTab(page, "Feed");
+  await openNewestPost(page);
+  await button(page, "Post options").click();
+  await button(page, "Delete").click();
+  await button(page, "Delete post").click();
+
+  await expect(shown(page, "No posts yet – be the first")).toBeVisible();
+  await openTab(page, "Me");
+  await expect(shown(page, "Nothing posted yet")).toBeVisible();
+  await expect.poll(server.storedFiles).toEqual([]);
+});
+
+test("comments are written, counted, and deleted by the post's author", async ({
+  page,
+  member,
+  server,
+}) => {
+  const { id } = await member.publish();
+  await (
+    await server.signUp()
+  ).post(`/posts/${id}/comments`, { id: randomUUID(), text: "Buy my course" });
+  await openNewestPost(page);
+  await button(page, "Comment options").click();
+  await button(page, "Delete comment").click();
+  await page.getByLabel("Add a comment").fill("Thanks for looking");
+  await page.keyboard.press("Enter");
+
+  await expect
+    .poll(() => member.getAll(`/posts/${id}/comments`))
+    .toMatchObject([{ text: "Thanks for looking" }]);
+  await expect(shown(page, "Thanks for looking")).toBeVisible();
+  await expect(shown(page, "Buy my course")).toBeHidden();
+  await expect(button(page, "Comment, 1 comment")).toBeVisible();
+});
+
+test.describe("by touch", () => {
+  test.use({ hasTouch: true });
+
+  test("a double tap likes, the carousel swipes, and the viewer zooms by pinch", async ({
+    page,
+    context,
+    member,
+  }) => {
+    const touches = await context.newCDPSession(page);
+    async function glide(...fingers) {
+      const at = (share) =>
+        fingers.map(([from, to, y], id) => ({ id, x: from + (to - from) * share, y }));
+      await touches.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: at(0) });
+      for (let step = 1; step <= 12; step++)
+        await touches.send("Input.dispatchTouchEvent", {
+          type: "touchMove",
+          touchPoints: at(step / 12),
+        });
+      await touches.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+    }
+    await member.publish({ media: [await member.photoItem(), await member.photoItem()] });
+    await openNewestPost(page);
+    await button(page, "View photo 1 full screen").dblclick();
+    await expect(button(page, "Unlike, 1 like")).toBeVisible();
+
+    await glide([320, 40, 180]);
+    await expect(shown(page, "2 / 2")).toBeVisible();
+    await button(page, "View photo 2 full screen").tap();
+    const photo = sheet(page).getByRole("img", { name: "Photo 2 of 2" }).last();
+    await expect(photo).toBeInViewport();
+    await glide([170, 60, 300], [220, 330, 300]);
+    await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(390 * 2);
+  });
+});
