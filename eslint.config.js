@@ -138,10 +138,17 @@ export default defineConfig(
           paths: [LUCIDE_BARREL],
           patterns: [
             {
-              group: ["@shopify/react-native-skia", "**/skia/*"],
+              group: [
+                "@shopify/react-native-skia",
+                "react-native-gesture-handler",
+                "react-native-reanimated*",
+                "@/canvas/chunk",
+                "@/canvas/skia",
+                "@/canvas/viewer",
+              ],
               allowTypeImports: true,
               message:
-                "A browser must load CanvasKit before any Skia code runs. Reach it through @/canvas.",
+                "This loads lazily, and Skia only after CanvasKit. Reach it through @/canvas.",
             },
           ],
         },
@@ -149,7 +156,7 @@ export default defineConfig(
     },
   },
   {
-    files: ["mobile/src/canvas/skia/**", "mobile/src/canvas/index*.ts"],
+    files: ["mobile/src/canvas/{skia,viewer}/**", "mobile/src/canvas/canvaskit.web.ts"],
     rules: { "no-restricted-imports": ["error", { paths: [LUCIDE_BARREL] }] },
   },
 );

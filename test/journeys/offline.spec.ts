@@ -1,3 +1,5 @@
+import { readdir } from "node:fs/promises";
+import { WEB_APP_DIR } from "@wayflag/backend/folders";
 import { expect, test } from "../support/journey";
 import { KYOTO, makePhoto, noisyPhoto } from "../support/photos";
 import {
@@ -201,4 +203,18 @@ test("a draft can be saved and discarded", async ({ page, member }) => {
   await button(sheet(page), "Discard").click();
   await expect(shown(page, "No drafts")).toBeVisible();
   expect(await postsOf(member)).toEqual([]);
+});
+
+test("once a member's feed has shown, the browser fetches all the rest of the app", async ({
+  page,
+  member: _,
+}) => {
+  const code = (await readdir(WEB_APP_DIR, { recursive: true })).filter((file) =>
+    /\.(js|wasm)$/.test(file),
+  );
+  const fetched = () =>
+    page.evaluate(() =>
+      performance.getEntriesByType("resource").map(({ name }) => new URL(name).pathname.slice(1)),
+    );
+  await expect.poll(fetched).toEqual(expect.arrayContaining(code));
 });

@@ -133,7 +133,7 @@ test.describe("by touch", () => {
 
     await glide([320, 40, 180]);
     await expect(shown(page, "2 / 2")).toBeVisible();
-    await button(page, "View photo 2 full screen").tap();
+    await button(page, "View photo 2 full screen").click();
     const photo = sheet(page).getByRole("img", { name: "Photo 2 of 2" }).last();
     await expect(photo).toBeInViewport();
     await glide([170, 60, 300], [220, 330, 300]);

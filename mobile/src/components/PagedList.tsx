@@ -24,7 +24,7 @@ export function PagedList<Row extends { id: string }>({
   const colors = useColors();
   const [refreshing, startRefresh] = useTransition();
   const loadMore = (): void =>
-    void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage());
+    void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }));
 
   return (
     <FlashList

@@ -1,5 +1,4 @@
 import { useEffect, useState } from "react";
-import { Platform } from "react-native";
 import { NoAnswer } from "@/lib/api/failures";
 import { useOnline } from "@/lib/connection";
 
@@ -9,8 +8,7 @@ export interface OnDemand<Module> {
   loaded: Module | undefined;
 }
 
-const everything: OnDemand<unknown>[] = [];
-
+/** Each part is also listed in lazy-parts.ts. */
 export function onDemand<Module>(importModule: () => Promise<Module>): OnDemand<Module> {
   let loading: Promise<Module> | undefined;
   const part: OnDemand<Module> = {
@@ -24,13 +22,7 @@ export function onDemand<Module>(importModule: () => Promise<Module>): OnDemand<
       }
     },
   };
-  everything.push(part);
   return part;
-}
-
-/** Loads every part, so that going offline breaks no screen. A phone has them all installed. */
-export function fetchRestOfApp(): void {
-  if (Platform.OS === "web") void Promise.allSettled(everything.map((part) => part.load()));
 }
 
 export interface Demanded<Module> {

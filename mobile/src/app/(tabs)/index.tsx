@@ -1,1 +1,7 @@
-export { FeedScreen as default } from "@/features/feed/components/FeedScreen";
+import type { ReactNode } from "react";
+import { FeedScreen } from "@/features/feed/components/FeedScreen";
+import { fetchRestOfApp } from "@/lazy-parts";
+
+export default function FeedRoute(): ReactNode {
+  return <FeedScreen onShownToMember={fetchRestOfApp} />;
+}

@@ -47,7 +47,7 @@ export function reloadLists(cache: QueryClient, queryKey: QueryKey): Promise<voi
 }
 
 /** A first load that is already under way may predate the change, and invalidation alone keeps it. */
-export async function reload(cache: QueryClient, queryKey: QueryKey): Promise<void> {
-  await cache.cancelQueries({ queryKey });
-  await cache.invalidateQueries({ queryKey });
+export function reload(cache: QueryClient, queryKey: QueryKey): Promise<void> {
+  void cache.cancelQueries({ queryKey });
+  return cache.invalidateQueries({ queryKey });
 }

@@ -1,7 +1,7 @@
 import { onDemand } from "@/lib/on-demand";
 
 // LGPL, so it stays a file of its own.
-const decoder = onDemand(() => import("heic-to/csp"));
+export const heicDecoder = onDemand(() => import("heic-to/csp"));
 
 const GIVE_UP_AFTER_MS = 90_000;
 
@@ -22,7 +22,7 @@ function isCutShort(file: DataView): boolean {
 /** After one failure the decoder hangs, so it is spared what is plainly broken, and timed. */
 export async function decodeHeic(blob: Blob): Promise<ImageBitmap> {
   if (isCutShort(new DataView(await blob.arrayBuffer()))) throw new Error("The file is cut short");
-  const { heicTo } = await decoder.load();
+  const { heicTo } = await heicDecoder.load();
   return new Promise((resolve, reject) => {
     setTimeout(() => reject(new Error("The HEIC decoder gave no answer")), GIVE_UP_AFTER_MS);
     heicTo({ blob, type: "bitmap" }).then(resolve, reject);

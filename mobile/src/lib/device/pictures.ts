@@ -1,7 +1,11 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { LIMITS } from "@wayflag/contract/limits";
 import { fitWithin } from "@wayflag/contract/media";
+import type { OnDemand } from "@/lib/on-demand";
 import type { ScaledPicture } from "./types";
+
+/** A phone decodes every format by itself. */
+export const EXTRA_DECODERS: OnDemand<unknown>[] = [];
 
 /** Android's JPEG encoder turns transparency black, so these stay PNG and the server makes it white. */
 const MAY_BE_TRANSPARENT = /\.(png|webp|gif|avif)$/i;

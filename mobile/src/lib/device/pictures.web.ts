@@ -1,8 +1,10 @@
 import { LIMITS } from "@wayflag/contract/limits";
 import { fitWithin } from "@wayflag/contract/media";
 import { pictureFormatOf, SIGNATURE_BYTES } from "@/lib/picture-format";
-import { decodeHeic } from "./heic.web";
+import { decodeHeic, heicDecoder } from "./heic.web";
 import type { ScaledPicture } from "./types";
+
+export const EXTRA_DECODERS = [heicDecoder];
 
 async function decode(blob: Blob): Promise<ImageBitmap> {
   try {

@@ -16,21 +16,25 @@ import { GUTTER } from "@/constants/theme";
 import { asMember, openSignInSheet } from "@/features/auth/stores/sign-in-sheet";
 import { PostCard, PostsLoading } from "@/features/posts/components/PostCard";
 import { useOnline } from "@/lib/connection";
-import { fetchRestOfApp } from "@/lib/on-demand";
 import { useCurrentSpace } from "@/lib/space/current-space";
 import { themed } from "@/lib/theme";
 import { useFeed } from "../queries";
 
-function Feed({ isMember }: { isMember: boolean }): ReactNode {
+interface Props {
+  /** Called once the feed is on the screen with a connection, and whenever the connection returns. */
+  onShownToMember: () => void;
+}
+
+function Feed({ isMember, onShownToMember }: Props & { isMember: boolean }): ReactNode {
   const styles = useStyles();
   const feed = useFeed();
   const list = useRef<FlashListRef<Post>>(null);
   useScrollToTop(list);
 
-  const mayFetchRest = useOnline() && isMember && feed.query.data !== undefined;
+  const isShownToMember = useOnline() && isMember && feed.query.data !== undefined;
   useEffect(() => {
-    if (mayFetchRest) fetchRestOfApp();
-  }, [mayFetchRest]);
+    if (isShownToMember) onShownToMember();
+  }, [isShownToMember, onShownToMember]);
 
   function refreshFromTop(): Promise<void> {
     list.current?.scrollToTop();
@@ -75,9 +79,9 @@ function Feed({ isMember }: { isMember: boolean }): ReactNode {
 }
 
 /** Each account has a cache of its own, so the feed starts afresh when the account changes. */
-export function FeedScreen(): ReactNode {
+export function FeedScreen(props: Props): ReactNode {
   const memberId = useCurrentSpace((space) => space?.memberId);
-  return <Feed key={memberId} isMember={memberId !== undefined} />;
+  return <Feed key={memberId} isMember={memberId !== undefined} {...props} />;
 }
 
 const useStyles = themed((colors) =>

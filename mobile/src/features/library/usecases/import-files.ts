@@ -10,7 +10,7 @@ import { pictureFormatOf } from "@/lib/picture-format";
 import type { MemberSpace } from "@/lib/space/member-space";
 import type { PickedFile, Problem } from "../lib/types";
 
-const captureReader = onDemand(() => import("../lib/capture-reader"));
+export const captureReader = onDemand(() => import("../lib/capture-reader"));
 
 export interface DatedFile {
   file: PickedFile;

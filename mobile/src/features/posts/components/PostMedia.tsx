@@ -1,44 +1,53 @@
-import { useState, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import type { MediaItem } from "@wayflag/contract/media";
 import type { Post } from "@wayflag/contract/posts";
+import { viewer } from "@/canvas";
 import { Photo } from "@/components/Photo";
 import { useColumnWidth } from "@/lib/layout";
+import { useOnDemand } from "@/lib/on-demand";
 import { themed } from "@/lib/theme";
 import { frameShape } from "../lib/shape";
-import { FullScreenViewer } from "./FullScreenViewer";
 import { LikeSurface } from "./LikeSurface";
-import { MediaPager } from "./MediaPager";
 
 /** The carousel of Post detail. Every item shows whole. */
 export function PostMedia({ post: { id, media } }: { post: Post }): ReactNode {
   const styles = useStyles();
+  const Viewer = useOnDemand(viewer).module;
   const width = useColumnWidth();
-  const height = Math.min(
-    width / Math.min(...media.map(frameShape)),
-    useWindowDimensions().height * 0.62,
-  );
+  const tallest = useWindowDimensions().height * 0.62;
+  const size = { width, height: Math.min(width / Math.min(...media.map(frameShape)), tallest) };
   const [viewing, setViewing] = useState<number | null>(null);
   const photos = media.filter(({ type }) => type === "photo");
 
+  function renderItem(item: MediaItem, index: number): ReactElement {
+    return (
+      <LikeSurface
+        postId={id}
+        label={`View photo ${index + 1} full screen`}
+        onTap={() => setViewing(photos.indexOf(item))}
+        style={styles.page}
+      >
+        <Photo item={item} size="preview" contentFit="contain" />
+      </LikeSurface>
+    );
+  }
+
+  if (!Viewer) return <View style={size}>{media[0] && renderItem(media[0], 0)}</View>;
   return (
     <>
-      <MediaPager
+      <Viewer.MediaPager
         key={media.map((item) => item.id).join()}
         items={media}
-        size={{ width, height }}
-        renderItem={(item, index) => (
-          <LikeSurface
-            postId={id}
-            label={`View photo ${index + 1} full screen`}
-            onTap={() => setViewing(photos.indexOf(item))}
-            style={styles.page}
-          >
-            <Photo item={item} size="preview" contentFit="contain" />
-          </LikeSurface>
-        )}
+        size={size}
+        renderItem={renderItem}
       />
       {viewing !== null && (
-        <FullScreenViewer photos={photos} startAt={viewing} onClose={() => setViewing(null)} />
+        <Viewer.FullScreenViewer
+          photos={photos}
+          startAt={viewing}
+          onClose={() => setViewing(null)}
+        />
       )}
     </>
   );
