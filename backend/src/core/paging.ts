@@ -17,8 +17,12 @@ export class Page<Data> {
 /** The extra row tells whether another page follows. */
 export const PAGE_FETCH_SIZE = LIMITS.pageSize + 1;
 
-export function pageOf<Row>(rows: Row[], sortKey: (row: Row) => (string | number)[]): Page<Row[]> {
-  const shown = rows.slice(0, LIMITS.pageSize);
+export function pageOf<Row>(
+  rows: Row[],
+  sortKey: (row: Row) => (string | number)[],
+  size: number = LIMITS.pageSize,
+): Page<Row[]> {
+  const shown = rows.slice(0, size);
   const last = rows.length > shown.length ? shown.at(-1) : undefined;
   return new Page(
     shown,
@@ -35,7 +39,7 @@ export function readCursor<Key>(cursor: string, sortKey: z.ZodType<Key>): Key {
 }
 
 const END_OF_TIME = Date.UTC(9999, 0);
-const timeKey = z.tuple([z.int().min(0).max(END_OF_TIME), z.guid()]);
+const timeKey = z.tuple([z.int().min(Date.UTC(1000, 0)).max(END_OF_TIME), z.guid()]);
 
 interface TimeOrdered<Time, Id> {
   createdAt: Time;

@@ -6,6 +6,7 @@ import { Refusal } from "@wayflag/contract/errors";
 import type { Caller, Context, Viewer } from "@/core/context";
 import { Page } from "@/core/paging";
 import { createRequestLimits, type RequestLimits } from "./rate-limits";
+import type { LinkPreview } from "./web-app";
 
 type Answer<Data extends z.ZodType> = Promise<
   (z.input<Data> extends null ? void : z.input<Data>) | Page<z.input<Data>>
@@ -108,6 +109,20 @@ export class Api {
       return reply
         .header("cache-control", "private, no-cache")
         .sendFile(basename(path), dirname(path), { cacheControl: false, lastModified: false });
+    });
+  }
+
+  /** A page of the web app whose link has a preview. Without one, the page comes with a 404. */
+  servePage<Input extends z.ZodObject>(
+    path: string,
+    input: Input,
+    describe: (input: z.output<Input>) => Promise<LinkPreview | undefined>,
+  ): void {
+    this.app.get(path, async (request, reply) => {
+      await this.limit(request, null);
+      const { data } = input.safeParse(request.params);
+      const preview = data && (await describe(data));
+      return reply.status(preview ? 200 : 404).sendApp(preview);
     });
   }
 

@@ -4,11 +4,10 @@ import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import files from "@fastify/static";
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from "fastify";
-import { API_BASE } from "@wayflag/contract/endpoint";
-import { notFound } from "@wayflag/contract/errors";
 import { FILE_BYTES_LIMIT } from "@wayflag/contract/limits";
 import type { Context } from "@/core/context";
 import { BODY_MEGABYTES, sendFailure } from "./errors";
+import { addWebApp } from "./web-app";
 
 const CONTENT_SECURITY_POLICY = {
   defaultSrc: ["'self'"],
@@ -53,7 +52,7 @@ export async function createApp(
     crossOriginResourcePolicy: { policy: "cross-origin" },
   });
   await app.register(multipart, { limits: { fileSize: FILE_BYTES_LIMIT, files: 1, fields: 10 } });
-  await app.register(files, webAppDir ? { root: webAppDir, dotfiles: "allow" } : { serve: false });
+  await app.register(files, { serve: false });
 
   // The route's pattern stands in for the URL, which can hold a position or a secret.
   app.addHook("onResponse", (request, reply, done) => {
@@ -70,15 +69,14 @@ export async function createApp(
     done();
   });
 
-  app.setErrorHandler(sendFailure);
-  app.setNotFoundHandler((request, reply) => {
-    const wantsPage =
-      request.method === "GET" &&
-      !request.url.startsWith(API_BASE) &&
-      request.headers.accept?.includes("text/html");
-    if (!webAppDir || !wantsPage) throw notFound("address");
-    return reply.sendFile("index.html");
+  // Nothing here is meant for search engines, least of all what a secret link opens.
+  app.addHook("onRequest", (_, reply, done) => {
+    reply.header("x-robots-tag", "noindex, nofollow");
+    done();
   });
+
+  app.setErrorHandler(sendFailure);
+  await addWebApp(app, webAppDir);
   return app;
 }
 

@@ -8,6 +8,7 @@ import { mediaRoutes } from "./media/routes";
 import { memberRoutes } from "./members/routes";
 import { placeRoutes } from "./places/routes";
 import { postRoutes } from "./posts/routes";
+import { travelogueRoutes } from "./travelogues/routes";
 
 export const ROUTES: ((api: Api, context: Context) => void)[] = [
   // From the lowest layer up.
@@ -16,6 +17,7 @@ export const ROUTES: ((api: Api, context: Context) => void)[] = [
   memberRoutes,
   authRoutes,
   postRoutes,
+  travelogueRoutes,
 ];
 
 export const JOBS: Job[] = [sweepMediaJob, sweepSignInsJob];
