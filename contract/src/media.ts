@@ -53,15 +53,20 @@ export const newPhoto = captured.extend({
 
 const trimPoint = z.int().min(0).max(86_400_000).nullish();
 
-const newVideo = captured.extend({
-  type: z.literal("video"),
-  segmentKeys: z
-    .array(storageKey)
-    .min(1)
-    .max(LIMITS.videoSegments, `A video takes at most ${LIMITS.videoSegments} segments.`),
-  trimStartMs: trimPoint,
-  trimEndMs: trimPoint,
-});
+const newVideo = captured
+  .extend({
+    type: z.literal("video"),
+    segmentKeys: z
+      .array(storageKey)
+      .min(1)
+      .max(LIMITS.videoSegments, `A video takes at most ${LIMITS.videoSegments} segments.`),
+    trimStartMs: trimPoint,
+    trimEndMs: trimPoint,
+  })
+  .refine(
+    ({ trimStartMs, trimEndMs }) => (trimStartMs ?? 0) < (trimEndMs ?? Infinity),
+    "A trim must end after it starts.",
+  );
 
 export const newMediaItem = z.discriminatedUnion("type", [newPhoto, newVideo]);
 export type NewMediaItem = z.infer<typeof newMediaItem>;
@@ -86,6 +91,7 @@ export const mediaItem = z.object({
   width: z.number(),
   height: z.number(),
   ratio,
+  /** Null for a photo, and for a video until the server has made it. */
   durationMs: z.number().nullable(),
   /** When and where it was taken. Only its owner gets these three. */
   takenAt: z.string().optional(),
@@ -100,4 +106,12 @@ export const uploadMedia = endpoint({
   summary: "Upload one photo or video segment as the multipart field `file`",
   input: noInput,
   data: z.object({ storageKey: z.string() }),
+});
+
+export const getMediaSupport = endpoint({
+  method: "GET",
+  path: "/media/support",
+  summary: "Whether this server takes videos, which need ffmpeg",
+  input: noInput,
+  data: z.object({ video: z.boolean() }),
 });

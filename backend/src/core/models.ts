@@ -1,4 +1,5 @@
 import { bigint, index, integer, pgTable, text, uuid, varchar } from "drizzle-orm/pg-core";
+import { instant } from "./columns";
 
 /** Every id that a device has made a record with. A row outlives its record. */
 export const usedIds = pgTable(
@@ -12,4 +13,10 @@ export const rateLimits = pgTable("rate_limits", {
   key: varchar({ length: 255 }).primaryKey(),
   points: integer().notNull().default(0),
   expire: bigint({ mode: "number" }),
+});
+
+/** The workers that have lately shown that they are alive. */
+export const workerPulses = pgTable("worker_pulses", {
+  workerId: text().primaryKey(),
+  seenAt: instant().notNull().defaultNow(),
 });

@@ -21,6 +21,12 @@ const schema = z.object({
   WRITES_PER_MINUTE: count.default(1200),
   SIGN_INS_PER_MINUTE: count.default(300),
   PASSWORD_TRIES_PER_QUARTER_HOUR: count.default(10),
+  JOB_CONCURRENCY: count.default(2),
+  JOB_LEASE_SECONDS: count.default(45),
+  FFMPEG_PATH: z.string().default("ffmpeg"),
+  FFPROBE_PATH: z.string().default("ffprobe"),
+  VIDEO_TIMEOUT_SECONDS: count.default(1200),
+  VIDEO_MEMORY_MB: count.default(2048),
 });
 
 export type Settings = z.infer<typeof schema>;

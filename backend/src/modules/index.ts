@@ -7,6 +7,7 @@ import { sweepMediaJob } from "./media/jobs";
 import { mediaRoutes } from "./media/routes";
 import { memberRoutes } from "./members/routes";
 import { placeRoutes } from "./places/routes";
+import { renderVideosJob } from "./posts/jobs";
 import { postRoutes } from "./posts/routes";
 import { travelogueRoutes } from "./travelogues/routes";
 
@@ -20,4 +21,4 @@ export const ROUTES: ((api: Api, context: Context) => void)[] = [
   travelogueRoutes,
 ];
 
-export const JOBS: Job[] = [sweepMediaJob, sweepSignInsJob];
+export const JOBS: Job[] = [sweepMediaJob, sweepSignInsJob, renderVideosJob];

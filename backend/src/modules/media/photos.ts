@@ -49,16 +49,13 @@ function damaged(): never {
 /** Upright sRGB pixels on white. Every copy is made from these, so none inherits metadata. */
 async function decode(path: string): Promise<Pixels> {
   const image = sharp(path, { failOn: "error", autoOrient: true, limitInputPixels: false });
-  const { autoOrient: size, compression } = await image.metadata().catch((error: Error) => {
+  const { autoOrient: size } = await image.metadata().catch((error: Error) => {
     if (!error.message.includes("unsupported image format")) damaged();
-    throw new Refusal("unsupported_file", "This file isn't a JPEG, PNG, WebP or AVIF picture.");
-  });
-  if (compression === "hevc") {
     throw new Refusal(
       "unsupported_file",
-      "This is a HEIC picture. Convert it to JPEG first, as the app does.",
+      "This file isn't a JPEG, PNG, WebP or AVIF picture, or an MP4, MOV or WebM video.",
     );
-  }
+  });
   if (size.width * size.height > LIMITS.photoMegapixels * 1e6) {
     throw new Refusal(
       "too_large",

@@ -72,6 +72,14 @@ export async function updateItem(
   await db.update(mediaItems).set(changes).where(eq(mediaItems.id, id));
 }
 
+export async function moveItems(
+  db: Queries,
+  fromHolderId: string,
+  holderId: string,
+): Promise<void> {
+  await db.update(mediaItems).set({ holderId }).where(eq(mediaItems.holderId, fromHolderId));
+}
+
 export async function deleteItems(db: Queries, ids: string[]): Promise<void> {
   await db.delete(mediaItems).where(inArray(mediaItems.id, ids));
 }

@@ -1,9 +1,10 @@
 import { Refusal } from "@wayflag/contract/errors";
 import { FILE_BYTES_LIMIT, LIMITS } from "@wayflag/contract/limits";
-import { uploadMedia } from "@wayflag/contract/media";
+import { getMediaSupport, uploadMedia } from "@wayflag/contract/media";
 import type { Context } from "@/core/context";
 import type { Api } from "@/http/api";
 import { receiveUpload } from "./uploads";
+import { supportsVideo } from "./video/tools";
 
 /** Room for the multipart boundaries and headers around a file. */
 const FRAMING_BYTES = 16 * 1024;
@@ -15,6 +16,9 @@ const tooLarge = (): Refusal =>
   new Refusal("too_large", `A file can be at most ${LIMITS.fileMegabytes} MB.`);
 
 export function mediaRoutes(api: Api, context: Context): void {
+  const videoSupport = supportsVideo(context);
+  api.serve(getMediaSupport, async () => ({ video: await videoSupport }));
+
   api.serve(uploadMedia, async (_, { viewer }, request) => {
     if (Number(request.headers["content-length"]) > FILE_BYTES_LIMIT + FRAMING_BYTES)
       throw tooLarge();

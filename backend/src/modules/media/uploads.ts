@@ -1,37 +1,61 @@
-import { createWriteStream } from "node:fs";
+import { createReadStream, createWriteStream } from "node:fs";
 import { rm } from "node:fs/promises";
 import { join } from "node:path";
 import type { Readable } from "node:stream";
+import { buffer } from "node:stream/consumers";
 import { pipeline } from "node:stream/promises";
 import { Refusal } from "@wayflag/contract/errors";
+import { pictureFormatOf, SIGNATURE_BYTES, videoFormatOf } from "@wayflag/contract/file-format";
 import type { Context } from "@/core/context";
 import { newStorageKey } from "@/core/storage";
-import { deleteExpiredUploads, insertUpload } from "./repository";
+import type { Picture } from "./photos";
+import { deleteExpiredUploads, insertUpload, type UploadRow } from "./repository";
+import { admitSegment } from "./video/segments";
 
 const SWEEP_BATCH = 200;
 
-/** Streams a file to disk, checks it and makes its served copies. Gives its storage key. */
-export function receiveUpload(
+/** An upload as it arrived. A video segment stays so until its post's job, and is never served. */
+export const RECEIVED_FILE = "received";
+
+/** libvips is a large part of an idle server's memory, so it loads with the first picture. */
+export async function renderPicture(path: string, folder: string): Promise<Picture> {
+  return (await import("./photos")).renderPhoto(path, folder);
+}
+
+/** Stores a workshop's folder as an unclaimed upload. Gives its storage key. */
+export async function keepUpload(
   { db, storage }: Context,
-  ownerId: string,
-  file: Readable,
+  folder: string,
+  upload: Omit<UploadRow, "key" | "expiresAt">,
 ): Promise<string> {
-  return storage.inWorkshop(async (folder) => {
-    const received = join(folder, "received");
-    const sink = createWriteStream(received);
-    await pipeline(file, sink);
-    if (sink.bytesWritten === 0) throw new Refusal("damaged_file", "This file is empty.");
+  // The row comes first: the sweep finds files by their rows.
+  const key = newStorageKey();
+  await insertUpload(db, { key, ...upload });
+  await storage.keep(folder, key);
+  return key;
+}
 
-    // libvips is a large part of an idle server's memory, so it loads with the first upload.
-    const { renderPhoto } = await import("./photos");
-    const picture = await renderPhoto(received, folder);
+/** Streams a file to disk, checks it and makes a photo's served copies. Gives its storage key. */
+export function receiveUpload(context: Context, ownerId: string, file: Readable): Promise<string> {
+  return context.storage.inWorkshop(async (folder) => {
+    const received = join(folder, RECEIVED_FILE);
+    await pipeline(file, createWriteStream(received));
+    const start = await buffer(createReadStream(received, { end: SIGNATURE_BYTES }));
+    if (start.length === 0) throw new Refusal("damaged_file", "This file is empty.");
+
+    if (videoFormatOf(start)) {
+      const size = await admitSegment(context, received);
+      return keepUpload(context, folder, { ownerId, type: "video", thumbhash: null, ...size });
+    }
+    if (pictureFormatOf(start) === "heic") {
+      throw new Refusal(
+        "unsupported_file",
+        "This is a HEIC picture. Convert it to JPEG first, as the app does.",
+      );
+    }
+    const picture = await renderPicture(received, folder);
     await rm(received);
-
-    // The row comes first: the sweep finds files by their rows.
-    const key = newStorageKey();
-    await insertUpload(db, { key, ownerId, type: "photo", ...picture });
-    await storage.keep(folder, key);
-    return key;
+    return keepUpload(context, folder, { ownerId, type: "photo", ...picture });
   });
 }
 

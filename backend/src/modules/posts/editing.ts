@@ -7,6 +7,7 @@ import { admitEdit, spendId } from "@/core/repeatable-writes";
 import { setHeldItems } from "@/modules/media/items";
 import { sweepUploads } from "@/modules/media/uploads";
 import { settlePlace } from "@/modules/places/service";
+import { dropNextMedia, replaceMedia } from "./media-changes";
 import { readPost } from "./reading";
 import { deletePostRow, lockVisiblePost, updatePost, type PostRow } from "./repository";
 
@@ -26,15 +27,17 @@ export async function changePost(
   const { id, caption, visibility, media } = edit;
   const ownerId = caller.viewer.memberId;
   await context.db.transaction(async (tx) => {
-    const { version } = await lockOwnPost(tx, id, ownerId);
+    const before = await lockOwnPost(tx, id, ownerId);
+    const { version } = before;
     if (!(await admitEdit(tx, edit, { kind: "post", ownerId, version }))) return;
     const keepsPlace = edit.placeId === undefined && edit.placeAt === undefined;
     const placeId = keepsPlace ? undefined : await settlePlace(tx, edit);
-    if (media) await setHeldItems(tx, { holderId: id, ownerId }, media);
+    if (media) await replaceMedia(tx, before, media);
     await updatePost(tx, id, {
       caption,
       visibility,
       placeId,
+      ...(before.status === "published" && { failureReason: null }),
       version: version + 1,
       editedAt: new Date(),
     });
@@ -46,9 +49,10 @@ export async function changePost(
 }
 
 /** The caller has locked the post, and runs `sweepUploads` after the transaction. */
-export async function removePost(tx: Queries, { id, authorId }: PostRow): Promise<void> {
-  await setHeldItems(tx, { holderId: id, ownerId: authorId }, []);
-  await deletePostRow(tx, id);
+export async function removePost(tx: Queries, post: PostRow): Promise<void> {
+  await dropNextMedia(tx, post);
+  await setHeldItems(tx, { holderId: post.id, ownerId: post.authorId }, []);
+  await deletePostRow(tx, post.id);
 }
 
 export async function removeOwnPost(

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import type { PostStatus, Visibility } from "@wayflag/contract/posts";
 import { instant, prefixText } from "@/core/columns";
 import { memberReference } from "@/modules/members/models";
@@ -14,7 +14,10 @@ export const posts = pgTable(
     placeId: prefixText().references(() => places.id),
     visibility: text().$type<Visibility>().notNull(),
     status: text().$type<PostStatus>().notNull(),
+    /** Why a video couldn't be made: the post's own, or one that its last edit added. */
     failureReason: text(),
+    /** An edit's list of items, while it waits for a video. `holderId` holds the new ones. */
+    nextMedia: jsonb().$type<{ holderId: string; itemIds: string[] }>(),
     likeCount: integer().notNull().default(0),
     commentCount: integer().notNull().default(0),
     version: integer().notNull().default(1),

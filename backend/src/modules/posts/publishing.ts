@@ -4,17 +4,19 @@ import type { Caller, Context } from "@/core/context";
 import { createOnce } from "@/core/repeatable-writes";
 import { setHeldItems } from "@/modules/media/items";
 import { settlePlace } from "@/modules/places/service";
+import { queueVideos, restartPost } from "./media-changes";
 import { readPost } from "./reading";
-import { insertPost } from "./repository";
+import { insertPost, lockPost } from "./repository";
 
-export function publish(
+export async function publish(
   context: Context,
   input: z.output<typeof publishPost.input>,
   caller: Caller,
 ): Promise<Post> {
   const { id, caption, visibility, media } = input;
   const ownerId = caller.viewer.memberId;
-  return createOnce(context.db, {
+  const hasVideo = media.some(({ type }) => type === "video");
+  const post = await createOnce(context.db, {
     id,
     kind: "post",
     ownerId,
@@ -26,10 +28,18 @@ export function publish(
         caption,
         visibility,
         placeId,
-        status: "published",
+        status: hasVideo ? "uploading" : "published",
       });
       await setHeldItems(tx, { holderId: id, ownerId }, media);
+      if (hasVideo) await queueVideos(tx, id);
     },
     read: () => readPost(context, id, caller),
   });
+  if (post.status !== "failed") return post;
+
+  await context.db.transaction(async (tx) => {
+    const row = await lockPost(tx, id);
+    if (row?.status === "failed") await restartPost(tx, row);
+  });
+  return (await readPost(context, id, caller)) ?? post;
 }

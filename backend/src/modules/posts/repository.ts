@@ -16,6 +16,7 @@ const postColumns = {
   id: posts.id,
   status: posts.status,
   failureReason: posts.failureReason,
+  nextMedia: posts.nextMedia,
   visibility: posts.visibility,
   caption: posts.caption,
   likeCount: posts.likeCount,
@@ -111,6 +112,12 @@ export async function lockVisiblePost(
     .from(posts)
     .where(and(eq(posts.id, id), postVisibleTo(memberId)))
     .for("no key update");
+  return row;
+}
+
+/** The same for work that no member is waiting on, so whoever may see the post. */
+export async function lockPost(tx: Queries, id: string): Promise<PostRow | undefined> {
+  const [row] = await tx.select().from(posts).where(eq(posts.id, id)).for("no key update");
   return row;
 }
 

@@ -11,8 +11,12 @@ import type { ShownPost } from "./repository";
 export function postView(context: Context, row: ShownPost, { viewer, origin }: Reader): Post {
   const isPublic = row.visibility === "public" && row.status === "published";
   const pass = viewer && !isPublic ? issueFilePass(context, viewer, row.id) : undefined;
+  const isOwn = row.author.id === viewer?.memberId;
   return {
     ...row,
+    // Only the author learns of an edit that waits for its video, or whose video failed.
+    status: isOwn && row.nextMedia ? "uploading" : row.status,
+    failureReason: isOwn ? row.failureReason : null,
     author: bylineView(row.author, origin),
     place: row.place && placeView(row.place),
     media: row.media.map((item) => itemView(item, `${origin}${API_BASE}/posts/${row.id}`, pass)),

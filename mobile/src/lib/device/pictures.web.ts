@@ -1,6 +1,6 @@
+import { pictureFormatOf, SIGNATURE_BYTES } from "@wayflag/contract/file-format";
 import { LIMITS } from "@wayflag/contract/limits";
 import { fitWithin } from "@wayflag/contract/media";
-import { pictureFormatOf, SIGNATURE_BYTES } from "@/lib/picture-format";
 import { decodeHeic, heicDecoder } from "./heic.web";
 import type { ScaledPicture } from "./types";
 

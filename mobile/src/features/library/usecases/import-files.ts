@@ -6,7 +6,7 @@ import { NoAnswer } from "@/lib/api/failures";
 import { readBytes } from "@/lib/device/files";
 import { scalePicture } from "@/lib/device/pictures";
 import { onDemand } from "@/lib/on-demand";
-import { pictureFormatOf } from "@/lib/picture-format";
+import { pictureFormatOf } from "@wayflag/contract/file-format";
 import type { MemberSpace } from "@/lib/space/member-space";
 import type { PickedFile, Problem } from "../lib/types";
 
