@@ -4,7 +4,7 @@ import manifest from "./package.json";
 
 await rm("dist", { recursive: true, force: true });
 await build({
-  entryPoints: ["src/main.ts"],
+  entryPoints: ["src/main.ts", "src/moderator.ts"],
   outdir: "dist",
   bundle: true,
   splitting: true,

@@ -104,3 +104,39 @@ export const getAccount = endpoint({
   input: noInput,
   data: account,
 });
+
+/** One of the two shows that it is the member, and not just someone who holds their device. */
+export const proof = z.object({ password, code: signInCode }).partial();
+export type Proof = z.infer<typeof proof>;
+
+export const confirmEmail = endpoint({
+  method: "POST",
+  path: "/me/email/confirmation",
+  summary: "Confirm your address with a code that was mailed to it",
+  input: z.object({ code: signInCode }),
+  data: account,
+});
+
+export const correctEmail = endpoint({
+  method: "PUT",
+  path: "/me/email",
+  summary: "Correct an address that isn't confirmed yet",
+  input: z.object({ email, password }),
+  data: account,
+});
+
+export const setPassword = endpoint({
+  method: "PUT",
+  path: "/me/password",
+  summary: "Set or change your password, which signs out your other devices",
+  input: proof.extend({ newPassword }),
+  data: account,
+});
+
+export const logOutOthers = endpoint({
+  method: "DELETE",
+  path: "/me/other-sessions",
+  summary: "Sign out your other devices",
+  input: noInput,
+  data: noData,
+});

@@ -1,6 +1,7 @@
 import { z } from "zod";
-import { endpoint } from "./endpoint";
+import { byId, cursor, endpoint, noData } from "./endpoint";
 import { LIMITS } from "./limits";
+import { storageKey } from "./media";
 import { typedText } from "./text";
 
 export const displayName = typedText({
@@ -23,7 +24,42 @@ export type Profile = z.infer<typeof profile>;
 export const editProfile = endpoint({
   method: "PATCH",
   path: "/me",
-  summary: "Change your profile",
-  input: z.object({ displayName, bio: typedText({ max: LIMITS.bio }) }).partial(),
+  summary: "Change your profile. `avatarKey` is an upload's key, or null for no avatar",
+  input: z
+    .object({ displayName, bio: typedText({ max: LIMITS.bio }), avatarKey: storageKey.nullable() })
+    .partial(),
   data: profile,
+});
+
+const sharedProfile = profile.extend({ url: z.string() });
+export type SharedProfile = z.infer<typeof sharedProfile>;
+
+export const getProfile = endpoint({
+  method: "GET",
+  path: "/users/:id",
+  summary: "A member's profile, with the link to it",
+  input: byId,
+  data: sharedProfile,
+});
+
+export const blockMember = endpoint({
+  method: "PUT",
+  path: "/users/:id/block",
+  summary: "Block a member. Neither of you then sees the other",
+  input: byId,
+  data: noData,
+});
+
+export const unblockMember = endpoint({
+  ...blockMember,
+  method: "DELETE",
+  summary: "Take your block back",
+});
+
+export const getBlocked = endpoint({
+  method: "GET",
+  path: "/me/blocks",
+  summary: "The members that you have blocked, latest first",
+  input: z.object({ cursor }),
+  data: z.array(byline),
 });

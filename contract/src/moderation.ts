@@ -2,6 +2,7 @@ import { z } from "zod";
 import { byId, cursor, endpoint, noData, noInput, recordId } from "./endpoint";
 import { mediaItem } from "./media";
 import { byline } from "./members";
+import { byToken } from "./travelogues";
 
 const reportKind = z.enum(["post", "comment", "message", "travelogue", "member"]);
 export type ReportKind = z.infer<typeof reportKind>;
@@ -62,7 +63,13 @@ export const sendReport = endpoint({
   method: "POST",
   path: "/reports",
   summary: "Report something to the moderators",
-  input: z.object({ kind: reportKind, targetId: recordId, reason: reportReason }),
+  input: z.object({
+    kind: reportKind,
+    targetId: recordId,
+    reason: reportReason,
+    /** For a travelogue that the reporter reached by its secret link. */
+    linkToken: byToken.shape.token.optional(),
+  }),
   data: noData,
 });
 

@@ -2,6 +2,7 @@ import type { Logger } from "pino";
 import type { Database } from "./database";
 import type { Mailer } from "./mail";
 import type { Settings } from "./settings";
+import type { Sockets } from "./sockets";
 import type { Storage } from "./storage";
 
 /** What services work with. An entry point builds the parts and hands them in. */
@@ -10,6 +11,7 @@ export interface Context {
   db: Database;
   storage: Storage;
   mailer: Mailer;
+  sockets: Sockets;
   log: Logger;
 }
 

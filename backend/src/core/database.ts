@@ -3,7 +3,7 @@ import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from "drizzle
 import type { PgDatabase } from "drizzle-orm/pg-core";
 import pg from "pg";
 import type { Logger } from "pino";
-import { SetupError, type Settings } from "./settings";
+import { SetupError, type DatabaseSettings } from "./settings";
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -13,7 +13,7 @@ export type Queries = PgDatabase<NodePgQueryResultHKT>;
 // node-postgres reads its default user from $USER, which containers leave unset.
 pg.defaults.user ??= userInfo().username;
 
-export function openDatabase(settings: Settings, log: Logger): Database {
+export function openDatabase(settings: DatabaseSettings, log: Logger): Database {
   const pool = new pg.Pool({
     connectionString: settings.DATABASE_URL,
     max: settings.DATABASE_POOL_SIZE,

@@ -1,4 +1,14 @@
-import { bigint, index, integer, pgTable, text, uuid, varchar } from "drizzle-orm/pg-core";
+import {
+  bigint,
+  bigserial,
+  customType,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+  varchar,
+} from "drizzle-orm/pg-core";
 import { instant } from "./columns";
 
 /** Every id that a device has made a record with. A row outlives its record. */
@@ -19,4 +29,11 @@ export const rateLimits = pgTable("rate_limits", {
 export const workerPulses = pgTable("worker_pulses", {
   workerId: text().primaryKey(),
   seenAt: instant().notNull().defaultNow(),
+});
+
+/** Events too large for a notification, in the shape that Socket.IO's adapter expects. */
+export const socketAttachments = pgTable("socket_io_attachments", {
+  id: bigserial({ mode: "number" }).primaryKey(),
+  createdAt: instant().defaultNow(),
+  payload: customType<{ data: Buffer }>({ dataType: () => "bytea" })(),
 });

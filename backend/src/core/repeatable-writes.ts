@@ -22,6 +22,13 @@ export async function spendId(db: Queries, { id, kind, ownerId }: DeviceId): Pro
   return rowCount === 1;
 }
 
+const NO_ONE = "00000000-0000-0000-0000-000000000000";
+
+/** A deleted member's ids stay used, so that no one can put something else behind an old card or link. */
+export async function disownIds(tx: Queries, ownerId: string): Promise<void> {
+  await tx.update(usedIds).set({ ownerId: NO_ONE }).where(eq(usedIds.ownerId, ownerId));
+}
+
 async function isRepeat(tx: Queries, deviceId: DeviceId): Promise<boolean> {
   if (await spendId(tx, deviceId)) return false;
   const [first] = await tx.select().from(usedIds).where(eq(usedIds.id, deviceId.id));

@@ -15,6 +15,8 @@ const schema = z.object({
   SECRET_KEY: z.string().min(32, "must have at least 32 characters"),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be an smtp:// or smtps:// address" }),
   MAIL_FROM: z.string(),
+  /** Shown to members. Without it they get the address in MAIL_FROM. */
+  CONTACT_EMAIL: z.email("must be an email address").optional(),
   TRUSTED_PROXIES: list.default([]),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
   READS_PER_MINUTE: count.default(12_000),
@@ -34,13 +36,26 @@ export type Settings = z.infer<typeof schema>;
 /** A fault of the set-up, which one line explains better than a stack trace. */
 export class SetupError extends Error {}
 
-export function readSettings(environment: Record<string, string | undefined>): Settings {
+type Environment = Record<string, string | undefined>;
+
+function read<Values>(wanted: z.ZodType<Values>, environment: Environment): Values {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = schema.safeParse(given);
+  const result = wanted.safeParse(given);
   if (result.success) return result.data;
   const faults = result.error.issues.map(({ path, message }) => {
     const name = String(path[0]);
     return name in given ? `${name} (${message})` : `${name} (missing)`;
   });
   throw new SetupError(`Wayflag needs these settings: ${faults.join(", ")}.`);
+}
+
+export function readSettings(environment: Environment): Settings {
+  return read(schema, environment);
+}
+
+const forDatabase = schema.pick({ DATABASE_URL: true, DATABASE_POOL_SIZE: true });
+export type DatabaseSettings = z.infer<typeof forDatabase>;
+
+export function readDatabaseSettings(environment: Environment): DatabaseSettings {
+  return read(forDatabase, environment);
 }

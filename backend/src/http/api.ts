@@ -23,6 +23,10 @@ export interface ServedEndpoint extends Endpoint {
   open: boolean;
 }
 
+export function signInRequired(): Refusal {
+  return new Refusal("sign_in_required", "Sign in to do this.");
+}
+
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   given: unknown,
@@ -48,7 +52,7 @@ function inputOf<Input extends z.ZodObject>(
 }
 
 /** Parsing drops every field that the contract doesn't name, so none can leak. */
-function envelope({ data }: Endpoint, answer: unknown): object {
+export function envelope({ data }: Endpoint, answer: unknown): object {
   return answer instanceof Page
     ? { data: data.parse(answer.data), meta: { nextCursor: answer.nextCursor } }
     : { data: data.parse(answer ?? null), meta: {} };
@@ -73,8 +77,7 @@ export class Api {
     handle: (input: z.output<Input>, caller: Caller, request: FastifyRequest) => Answer<Data>,
   ): void {
     this.add({ ...endpoint, open: false }, async (request) => {
-      const viewer = await this.identify(request);
-      if (!viewer) throw new Refusal("sign_in_required", "Sign in to do this.");
+      const viewer = await this.requireViewer(request);
       await this.limit(request, viewer);
       const caller = { viewer, origin: this.originOf(request) };
       return envelope(endpoint, await handle(inputOf(endpoint, request), caller, request));
@@ -112,6 +115,19 @@ export class Api {
     });
   }
 
+  /** For a JSON document or a stream that goes out as it is, with no envelope. */
+  serveDocument<Input extends z.ZodObject>(
+    document: Pick<Endpoint<Input>, "path" | "summary" | "input"> & { open: boolean },
+    make: (input: z.output<Input>) => Promise<{ body: object; headers?: Record<string, string> }>,
+  ): void {
+    const endpoint: Endpoint<Input> = { ...document, method: "GET", data: z.file() };
+    this.add({ ...endpoint, open: document.open }, async (request, reply) => {
+      await this.limit(request, document.open ? null : await this.requireViewer(request));
+      const { body, headers = {} } = await make(inputOf(endpoint, request));
+      return reply.headers(headers).send(body);
+    });
+  }
+
   /** A page of the web app whose link has a preview. Without one, the page comes with a 404. */
   servePage<Input extends z.ZodObject>(
     path: string,
@@ -141,6 +157,12 @@ export class Api {
   private async identify({ headers }: FastifyRequest): Promise<Viewer | null> {
     const [, accessToken] = /^Bearer (.+)$/i.exec(headers.authorization ?? "") ?? [];
     return accessToken ? this.authenticate(accessToken) : null;
+  }
+
+  private async requireViewer(request: FastifyRequest): Promise<Viewer> {
+    const viewer = await this.identify(request);
+    if (!viewer) throw signInRequired();
+    return viewer;
   }
 
   /** Behind a TLS proxy the request itself is plain HTTP, so the public address gives the scheme. */

@@ -9,6 +9,8 @@ export const BODY_MEGABYTES = 8;
 const DATABASE_DOWN = /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|08|53|57P)/;
 const CONNECTION_LOST =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+/** A deadlock, or a row that came or went during the request. The next try gets a true answer. */
+const LOST_RACE = /^(40P01|23503|23505)$/;
 const DISK_FAULT = /^(ENOSPC|EDQUOT|EROFS|EACCES|EPERM|ENOTDIR|EEXIST|EIO|ESTALE)$/;
 
 /** What to tell the caller about anything that was thrown. */
@@ -28,7 +30,7 @@ export function refusalFor(thrown: unknown): Refusal {
         "Wayflag can't store files right now. Try again soon.",
       );
     }
-    if (DATABASE_DOWN.test(code) || CONNECTION_LOST.test(error.message)) {
+    if (DATABASE_DOWN.test(code) || LOST_RACE.test(code) || CONNECTION_LOST.test(error.message)) {
       return new Refusal("unavailable", "Wayflag is unavailable for a moment. Try again soon.");
     }
   }

@@ -10,8 +10,7 @@ export interface PasswordTry {
   ip: string;
 }
 
-export function wrongPassword(): Refusal {
-  const message = "Wrong email or password.";
+export function wrongPassword(message = "Wrong email or password."): Refusal {
   return new Refusal("wrong_password", message, { password: message });
 }
 
@@ -19,6 +18,7 @@ export function wrongPassword(): Refusal {
 export async function checkPassword(
   { db, settings }: Context,
   { email, password, ip }: PasswordTry,
+  refusal?: string,
 ): Promise<AccountRow> {
   // Address and IP count together, so that a stranger can't lock a member out.
   const tries = sharedAllowance(db, {
@@ -33,7 +33,7 @@ export async function checkPassword(
   const passwordHash = account?.credentials.passwordHash;
   // Hashing anyway makes an unknown address take as long as a known one.
   if (!passwordHash) await hash(password);
-  if (!passwordHash || !(await verify(passwordHash, password))) throw wrongPassword();
+  if (!passwordHash || !(await verify(passwordHash, password))) throw wrongPassword(refusal);
   await tries.refund(guesser);
   return account;
 }

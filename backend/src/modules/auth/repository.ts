@@ -1,4 +1,4 @@
-import { and, eq, gt, lt, ne, not, sql, type SQL } from "drizzle-orm";
+import { and, eq, gt, inArray, isNull, lt, ne, not, sql, type SQL } from "drizzle-orm";
 import type { Viewer } from "@/core/context";
 import { perDatabase, type Database, type Queries } from "@/core/database";
 import { members } from "@/modules/members/models";
@@ -43,6 +43,24 @@ export async function updateCredentials(
   await db.update(credentials).set(changes).where(eq(credentials.memberId, memberId));
 }
 
+/** Does nothing if the member has another address by now. */
+export async function markEmailConfirmed(
+  db: Queries,
+  memberId: string,
+  email: string,
+): Promise<void> {
+  await db
+    .update(credentials)
+    .set({ emailConfirmedAt: new Date() })
+    .where(
+      and(
+        eq(credentials.memberId, memberId),
+        eq(credentials.email, email),
+        isNull(credentials.emailConfirmedAt),
+      ),
+    );
+}
+
 const sessionIsFresh: SQL = gt(sessions.lastUsedAt, sql`now() - interval '90 days'`);
 
 export async function insertSession(db: Queries, row: typeof sessions.$inferInsert): Promise<void> {
@@ -72,23 +90,32 @@ export async function touchSession(db: Queries, refreshHash: string): Promise<st
   return row?.id;
 }
 
-export async function deleteSession(db: Queries, refreshHash: string): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.refreshHash, refreshHash));
+export async function sessionExists(db: Queries, id: string): Promise<boolean> {
+  return (await db.$count(sessions, eq(sessions.id, id))) > 0;
 }
 
-export async function deleteMemberSessions(
+/** Gives the ids of the ended sign-ins, whose sockets the caller closes. */
+async function deleteSessions(db: Queries, which: SQL | undefined): Promise<string[]> {
+  const rows = await db.delete(sessions).where(which).returning({ id: sessions.id });
+  return rows.map(({ id }) => id);
+}
+
+export function deleteSession(db: Queries, refreshHash: string): Promise<string[]> {
+  return deleteSessions(db, eq(sessions.refreshHash, refreshHash));
+}
+
+export function deleteMemberSessions(
   db: Queries,
   memberId: string,
   keptSessionId?: string,
-): Promise<void> {
-  await db
-    .delete(sessions)
-    .where(
-      and(
-        eq(sessions.memberId, memberId),
-        keptSessionId ? ne(sessions.id, keptSessionId) : undefined,
-      ),
-    );
+): Promise<string[]> {
+  return deleteSessions(
+    db,
+    and(
+      eq(sessions.memberId, memberId),
+      keptSessionId ? ne(sessions.id, keptSessionId) : undefined,
+    ),
+  );
 }
 
 export async function saveCode(db: Queries, code: typeof signInCodes.$inferInsert): Promise<void> {
@@ -120,6 +147,14 @@ export async function deleteCode(db: Queries, email: string, codeHash: string): 
     .delete(signInCodes)
     .where(and(eq(signInCodes.email, email), eq(signInCodes.codeHash, codeHash)));
   return rowCount === 1;
+}
+
+export async function deleteMemberCodes(db: Queries, memberId: string): Promise<void> {
+  const address = db
+    .select({ email: credentials.email })
+    .from(credentials)
+    .where(eq(credentials.memberId, memberId));
+  await db.delete(signInCodes).where(inArray(signInCodes.email, address));
 }
 
 export async function deleteLapsed(db: Queries): Promise<void> {

@@ -1,17 +1,22 @@
 import {
+  confirmEmail,
+  correctEmail,
   getAccount,
   logIn,
   logOut,
+  logOutOthers,
   refreshAccess,
   requestCode,
+  setPassword,
   signUp,
   verifyCode,
 } from "@wayflag/contract/auth";
 import type { Context } from "@/core/context";
 import type { Api } from "@/http/api";
 import { mailCode } from "./codes";
+import { checkProof, replaceEmail, replacePassword } from "./credentials";
 import { readAccount, signInWithCode, signInWithPassword, signUpWithPassword } from "./service";
-import { closeSession, renewAccess } from "./sessions";
+import { closeOtherSessions, closeSession, renewAccess } from "./sessions";
 
 export function authRoutes(api: Api, context: Context): void {
   api.serveOpen(signUp, (input, { origin }) => signUpWithPassword(context, input, origin));
@@ -26,5 +31,19 @@ export function authRoutes(api: Api, context: Context): void {
     accessToken: await renewAccess(context, refreshToken),
   }));
   api.serveOpen(logOut, ({ refreshToken }) => closeSession(context, refreshToken));
+
   api.serve(getAccount, (_, caller) => readAccount(context, caller));
+  api.serve(logOutOthers, (_, { viewer }) => closeOtherSessions(context, viewer));
+  api.serve(confirmEmail, async (input, caller, { ip }) => {
+    await checkProof(context, { ...input, ip }, caller.viewer);
+    return readAccount(context, caller);
+  });
+  api.serve(correctEmail, async (input, caller, { ip }) => {
+    await replaceEmail(context, { ...input, ip }, caller.viewer);
+    return readAccount(context, caller);
+  });
+  api.serve(setPassword, async (input, caller, { ip }) => {
+    await replacePassword(context, { ...input, ip }, caller.viewer);
+    return readAccount(context, caller);
+  });
 }

@@ -99,7 +99,8 @@ export async function signInWithCode(
 ): Promise<SignedIn> {
   await redeemCode(context, email, code);
   const emailConfirmedAt = new Date();
-  return context.db.transaction(async (tx) => {
+  let ended: string[] = [];
+  const signedIn = await context.db.transaction(async (tx) => {
     const known = (await findAccount(tx, { email }))?.credentials;
     const memberId = known?.memberId ?? (await createAccount(tx, { email, emailConfirmedAt }));
     const isFirstProof = known?.emailConfirmedAt === null;
@@ -109,10 +110,12 @@ export async function signInWithCode(
     const earlierAccessEnded = isFirstProof && viewer?.memberId !== memberId;
     if (earlierAccessEnded) {
       await updateCredentials(tx, memberId, { passwordHash: null });
-      await deleteMemberSessions(tx, memberId);
+      ended = await deleteMemberSessions(tx, memberId);
     }
     return { ...(await admit(tx, context, memberId, origin)), earlierAccessEnded };
   });
+  context.sockets.closeSessions(ended);
+  return signedIn;
 }
 
 export async function readAccount({ db }: Context, { viewer, origin }: Caller): Promise<Account> {

@@ -6,7 +6,13 @@ import { Refusal } from "@wayflag/contract/errors";
 import type { Context, Viewer } from "@/core/context";
 import type { Queries } from "@/core/database";
 import type { Settings } from "@/core/settings";
-import { deleteSession, findViewer, insertSession, touchSession } from "./repository";
+import {
+  deleteMemberSessions,
+  deleteSession,
+  findViewer,
+  insertSession,
+  touchSession,
+} from "./repository";
 
 interface Tokens {
   accessToken: string;
@@ -14,7 +20,7 @@ interface Tokens {
 }
 
 const hashToken = (token: string): string => createHash("sha256").update(token).digest("base64url");
-const sessionEnded = (): Refusal =>
+export const sessionEnded = (): Refusal =>
   new Refusal("session_ended", "You were signed out. Sign in again.");
 
 function issueAccessToken({ SECRET_KEY }: Settings, sessionId: string): Promise<string> {
@@ -45,8 +51,15 @@ export async function renewAccess(
   return issueAccessToken(settings, sessionId);
 }
 
-export function closeSession({ db }: Context, refreshToken: string): Promise<void> {
-  return deleteSession(db, hashToken(refreshToken));
+export async function closeSession({ db, sockets }: Context, refreshToken: string): Promise<void> {
+  sockets.closeSessions(await deleteSession(db, hashToken(refreshToken)));
+}
+
+export async function closeOtherSessions(
+  { db, sockets }: Context,
+  { memberId, sessionId }: Viewer,
+): Promise<void> {
+  sockets.closeSessions(await deleteMemberSessions(db, memberId, sessionId));
 }
 
 /** Looks the sign-in up on every call, so that ending it ends access at once. */

@@ -8,10 +8,12 @@ import { nounFor, REASONS } from "../lib/wording";
 interface Reported {
   kind: ReportKind;
   id: string;
+  /** For a travelogue that was opened by its secret link. */
+  linkToken?: string;
 }
 
 /** Asks for a reason, and sends the report. A guest signs in first. */
-export function report({ kind, id }: Reported): void {
+export function report({ kind, id, linkToken }: Reported): void {
   asMember(({ api }) =>
     offerChoices(
       {
@@ -21,7 +23,7 @@ export function report({ kind, id }: Reported): void {
       reportReason.options.map((reason) => ({
         ...REASONS[reason],
         async run() {
-          await api.call(sendReport, { kind, targetId: id, reason });
+          await api.call(sendReport, { kind, targetId: id, reason, linkToken });
           showToast("Reported. Thank you for telling us.");
         },
       })),

@@ -1,0 +1,30 @@
+import type { Context, Viewer } from "@/core/context";
+import { disownIds } from "@/core/repeatable-writes";
+import { checkProof, type ProofFrom } from "@/modules/auth/credentials";
+import { deleteMemberCodes, deleteMemberSessions } from "@/modules/auth/repository";
+import { releaseAllMedia } from "@/modules/media/departure";
+import { sweepUploads } from "@/modules/media/uploads";
+import { deleteMember, lockMember } from "@/modules/members/repository";
+import { uncountReactions } from "@/modules/posts/departure";
+
+export async function eraseAccount(
+  context: Context,
+  proof: ProofFrom,
+  viewer: Viewer,
+): Promise<void> {
+  await checkProof(context, proof, viewer);
+  const { memberId } = viewer;
+  const ended = await context.db.transaction(async (tx) => {
+    // From here on, nothing new can refer to the member.
+    await lockMember(tx, memberId, "update");
+    const sessionIds = await deleteMemberSessions(tx, memberId);
+    await deleteMemberCodes(tx, memberId);
+    await uncountReactions(tx, memberId);
+    await deleteMember(tx, memberId);
+    await releaseAllMedia(tx, memberId);
+    await disownIds(tx, memberId);
+    return sessionIds;
+  });
+  context.sockets.closeSessions(ended);
+  await sweepUploads(context);
+}

@@ -1,0 +1,96 @@
+import { and, eq, getTableColumns, isNull, ne, sql, type SQL } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import type { Queries } from "@/core/database";
+import { beforeCursor, newestPage, type TimeCursor } from "@/core/paging";
+import { mediaItems } from "@/modules/media/models";
+import { shownItem, type ItemRow, type ShownItem } from "@/modules/media/repository";
+import { members } from "@/modules/members/models";
+import { bylineColumns, type BylineRow, type MemberRow } from "@/modules/members/repository";
+import { decisions, reports } from "./models";
+
+export type ReportRow = typeof reports.$inferSelect;
+
+/** No moderator sees or judges a report about themselves. */
+function awaits(moderatorId: string): SQL | undefined {
+  return and(isNull(reports.closedAt), ne(reports.authorId, moderatorId));
+}
+
+const isReportedItem = sql`media_items.id = any(reports.media_ids)`;
+
+/** A member's second report of a thing changes nothing while their first is open. */
+export async function insertReport(
+  db: Queries,
+  report: typeof reports.$inferInsert,
+): Promise<void> {
+  await db.insert(reports).values(report).onConflictDoNothing();
+}
+
+export function findReportPage(
+  db: Queries,
+  moderatorId: string,
+  cursor: TimeCursor,
+): Promise<(ReportRow & { author: BylineRow; media: ShownItem[] })[]> {
+  return db
+    .select({
+      ...getTableColumns(reports),
+      author: bylineColumns,
+      media: sql<ShownItem[]>`(
+        select coalesce(json_agg(${shownItem(null)} order by array_position(reports.media_ids, media_items.id)), '[]')
+        from media_items where ${isReportedItem}
+      )`,
+    })
+    .from(reports)
+    .innerJoin(members, eq(members.id, reports.authorId))
+    .where(and(awaits(moderatorId), beforeCursor(reports)))
+    .orderBy(newestPage(reports))
+    .execute(cursor);
+}
+
+export async function findReportedItem(
+  db: Queries,
+  { id, mediaId, moderatorId }: Record<"id" | "mediaId" | "moderatorId", string>,
+): Promise<ItemRow | undefined> {
+  const [item] = await db
+    .select(getTableColumns(mediaItems))
+    .from(reports)
+    .innerJoin(mediaItems, isReportedItem)
+    .where(and(eq(reports.id, id), eq(mediaItems.id, mediaId), awaits(moderatorId)));
+  return item;
+}
+
+/** Closes the report and all others about the same thing. Gives nothing if it wasn't open. */
+export async function closeReports(
+  tx: Queries,
+  id: string,
+  moderatorId: string,
+): Promise<ReportRow | undefined> {
+  const sameThing = sql`(${reports.targetId}, ${reports.kind}) = (select target_id, kind from reports where id = ${id})`;
+  const closed = await tx
+    .update(reports)
+    .set({ closedAt: sql`now()` })
+    .where(and(sameThing, awaits(moderatorId)))
+    .returning();
+  return closed.find((report) => report.id === id);
+}
+
+export async function insertDecision(
+  tx: Queries,
+  decision: typeof decisions.$inferInsert,
+): Promise<void> {
+  await tx.insert(decisions).values(decision);
+}
+
+export function findDecisionPage(
+  db: Queries,
+  cursor: TimeCursor,
+): Promise<(typeof decisions.$inferSelect & Record<"moderator" | "author", MemberRow | null>)[]> {
+  const moderator = alias(members, "moderator");
+  return db
+    .select({ ...getTableColumns(decisions), moderator, author: members })
+    .from(decisions)
+    .leftJoin(moderator, eq(moderator.id, decisions.moderatorId))
+    .leftJoin(members, eq(members.id, decisions.authorId))
+    .where(beforeCursor(decisions))
+    .orderBy(newestPage(decisions))
+    .execute(cursor);
+}
