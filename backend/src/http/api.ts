@@ -8,6 +8,9 @@ import { Page } from "@/core/paging";
 import { createRequestLimits, type RequestLimits } from "./rate-limits";
 import type { LinkPreview } from "./web-app";
 
+/** A page of posts is smaller than this, and is served often enough for the work to count. */
+const COMPRESSED_FROM_BYTES = 64_000;
+
 type Answer<Data extends z.ZodType> = Promise<
   (z.input<Data> extends null ? void : z.input<Data>) | Page<z.input<Data>>
 >;
@@ -150,6 +153,7 @@ export class Api {
     this.app.route({
       method: endpoint.method,
       url: API_BASE + endpoint.path,
+      compress: { threshold: COMPRESSED_FROM_BYTES, encodings: ["br", "gzip"] },
       handler: (request, reply) => handler(request, reply.header("cache-control", "no-store")),
     });
   }

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import compress from "@fastify/compress";
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
@@ -51,6 +52,7 @@ export async function createApp(
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
     crossOriginResourcePolicy: { policy: "cross-origin" },
   });
+  await app.register(compress, { global: false });
   await app.register(multipart, { limits: { fileSize: FILE_BYTES_LIMIT, files: 1, fields: 10 } });
   await app.register(files, { serve: false });
 

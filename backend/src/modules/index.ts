@@ -5,6 +5,7 @@ import type { SocketApi } from "@/http/socket-api";
 import { accountRoutes } from "./account/routes";
 import { sweepSignInsJob } from "./auth/jobs";
 import { authRoutes } from "./auth/routes";
+import { footprintRoutes } from "./footprints/routes";
 import { sweepMediaJob } from "./media/jobs";
 import { mediaRoutes } from "./media/routes";
 import { memberRoutes } from "./members/routes";
@@ -22,6 +23,7 @@ export const ROUTES: ((api: Api, context: Context, events: SocketApi) => void)[]
   memberRoutes,
   authRoutes,
   postRoutes,
+  footprintRoutes,
   travelogueRoutes,
   messageRoutes,
   moderationRoutes,
