@@ -5,6 +5,7 @@ import { join, resolve } from "node:path";
 import { fileURLToPath } from "node:url";
 import { parseArgs } from "node:util";
 import { buildPlaces } from "@wayflag/atlas/places/build";
+import { buildTiles } from "@wayflag/atlas/tiles/build";
 import { runUntilSignal } from "@wayflag/backend/core/lifetime";
 import { readSettings } from "@wayflag/backend/core/settings";
 import { smtpMailer } from "@wayflag/backend/core/smtp";
@@ -73,6 +74,7 @@ await runUntilSignal(async () => {
 
   console.log(`Preparing the database ${database}…`);
   await buildPlaces();
+  if (!flags["api-only"]) await buildTiles();
   const server = await startServer({
     settings,
     mailer: smtpMailer(settings),

@@ -1,3 +1,5 @@
 import { buildPlaces } from "./places/build";
+import { buildTiles } from "./tiles/build";
 
 await buildPlaces();
+await buildTiles();
