@@ -1,5 +1,6 @@
 import { Platform } from "react-native";
 import { canvas } from "@/canvas";
+import { mapRenderer } from "@/canvas/map";
 import { captureReader } from "@/features/library/usecases/import-files";
 import { EXTRA_DECODERS } from "@/lib/device/pictures";
 import type { OnDemand } from "@/lib/on-demand";
@@ -8,6 +9,7 @@ const PARTS: OnDemand<unknown>[] = [
   // Everything that a browser fetches apart from the first load.
   captureReader,
   canvas,
+  mapRenderer,
   ...EXTRA_DECODERS,
 ];
 

@@ -13,6 +13,8 @@ const light = {
   water: "#CFE3EE",
   land: "#F7F4EC",
   visited: "#FBD5BF",
+  border: "#D3C9B4",
+  river: "#B4D2E3",
 };
 
 export type Colors = typeof light;
@@ -29,6 +31,8 @@ const dark: Colors = {
   water: "#12202B",
   land: "#262A2F",
   visited: "#5A3423",
+  border: "#434951",
+  river: "#1D3446",
 };
 
 /** Camera, Edit and the full-screen viewer. */

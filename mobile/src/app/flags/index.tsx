@@ -1,0 +1,1 @@
+export { CountryListScreen as default } from "@/features/footprints/components/CountryListScreen";

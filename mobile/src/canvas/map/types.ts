@@ -1,0 +1,14 @@
+import type { Position } from "@wayflag/contract/geo";
+
+/** What the renderer needs to know of a flag. */
+export interface MapFlag extends Position {
+  name: string;
+  countryCode: string | null;
+  posts: number;
+  privatePosts: number;
+}
+
+export interface MapControls {
+  zoomBy(change: number): void;
+  showAllFlags(): void;
+}

@@ -1,0 +1,103 @@
+import { Skia, type SkCanvas } from "@shopify/react-native-skia";
+import { SCHEMES, type Colors, type Scheme } from "@/constants/theme";
+import { boxAround, gapBetween, moved, type Box } from "../../map/boxes";
+import { CLOSEST_ZOOM, panned } from "../../map/camera";
+import { flagBox } from "../../map/flag-shape";
+import { badgeBox, scaleBox, type StillPlan } from "../../map/still-plan";
+import { areaSeen, type Area } from "./area";
+import type { LocatedLabel } from "./gazetteer";
+import { awaitGround, groundPainter, hasGround } from "./ground";
+import { Layout } from "./layout";
+import type { Materials } from "./materials";
+import { drawPng, drawShape, drawWords } from "./pen";
+import { drawScene } from "./scene";
+import { stampMaker } from "./stamps";
+
+/** About 15 km each way, at the closest zoom. */
+const TOWN_SEARCH = { width: 1000, height: 1000 };
+const LINE_STEP = 8;
+
+interface Sheet {
+  canvas: SkCanvas;
+  materials: Materials;
+  colors: Colors;
+  plan: StillPlan;
+  area: Area;
+}
+
+function alongRoute({ points }: StillPlan): Box[] {
+  return points.flatMap((to, index) => {
+    const from = points[index - 1] ?? to;
+    const steps = Math.floor(gapBetween(from, to) / LINE_STEP);
+    return Array.from({ length: steps }, (_, step) => {
+      const [x, y] = [(to.x - from.x) * (step / steps), (to.y - from.y) * (step / steps)];
+      return moved(boxAround(from, 2), { x, y });
+    });
+  });
+}
+
+function drawLand({ canvas, materials, colors, plan, area }: Sheet): void {
+  const { camera, size, points, badges } = plan;
+  const isRoute = badges.length > 0;
+  const stamps = stampMaker(materials, colors);
+  const layout = new Layout(area);
+  layout.reserve([scaleBox(plan)]);
+  if (isRoute) layout.reserve([...badges.map(badgeBox), ...alongRoute(plan)]);
+  else layout.reserve(points.map((point) => moved(flagBox(), point)));
+
+  // A stop that is a town is named, however small the town. Several on one spot have no one name.
+  const stops = isRoute ? badges.filter(({ text }) => !/[–…]/.test(text)) : points;
+  const sides = isRoute ? (["belowStop", "aboveStop"] as const) : (["flag"] as const);
+  for (const stop of stops) {
+    const spot = panned(camera, size.width / 2 - stop.x, size.height / 2 - stop.y);
+    const around = areaSeen({ ...spot, zoom: CLOSEST_ZOOM }, { width: 16, height: 16 });
+    const [town] = materials.gazetteer(around);
+    if (town) sides.some((side) => layout.putIfFree(stamps.name(town.label.name, side), spot));
+  }
+  layout.putLabels(materials.gazetteer(area), stamps);
+
+  const patches = groundPainter(materials.atlas, colors, new Set())(area);
+  drawScene(canvas, { colors, patches, marks: layout.marks }, camera, size);
+}
+
+/** Squared paper, with squares as long as the scale bar, the town's name and an arrow for north. */
+function drawCloseUp({ canvas, materials, colors, plan, area }: Sheet): void {
+  const { camera, size, scale } = plan;
+  const { x: left, y: top, height } = scaleBox(plan);
+  const lines: string[] = [];
+  for (let x = left; x < size.width; x += scale.length) lines.push(`M${x} 0V${size.height}`);
+  for (let y = top + height; y > 0; y -= scale.length) lines.push(`M0 ${y}H${size.width}`);
+  canvas.drawColor(Skia.Color(colors.land));
+  drawShape(canvas, lines.join(""), { color: colors.border, stroke: 0.75, opacity: 0.5 });
+
+  const inks = [{ color: colors.land, stroke: 6 }, { color: colors.quiet }];
+  const font = materials.font("semibold", 11.5);
+  drawShape(canvas, `M${size.width - 18} 10l5 13-5-3-5 3z`, ...inks);
+  drawWords(canvas, "N", font, { x: size.width - 28, y: 21, align: 1 }, ...inks);
+
+  const remoteness = (town: LocatedLabel): number =>
+    gapBetween(town, camera) / Math.sqrt(town.label.population + 500);
+  const [town] = materials.gazetteer(area).sort((a, b) => remoteness(a) - remoteness(b));
+  if (town) drawWords(canvas, `Around ${town.label.name}`, font, { x: left + 4, y: 21 }, ...inks);
+}
+
+/** What lies under a still map's stops. `isCoarse` says that its own tiles didn't arrive. */
+export async function drawStillGround(
+  materials: Materials,
+  plan: StillPlan,
+  scheme: Scheme,
+  density: number,
+): Promise<{ uri: string; isCoarse: boolean }> {
+  const { camera, size, isCloseUp } = plan;
+  const area = isCloseUp
+    ? areaSeen({ ...camera, zoom: CLOSEST_ZOOM }, TOWN_SEARCH)
+    : areaSeen(camera, size);
+  await awaitGround(materials.atlas, area);
+  const draw = isCloseUp ? drawCloseUp : drawLand;
+  return {
+    uri: drawPng(size, density, (canvas) =>
+      draw({ canvas, materials, colors: SCHEMES[scheme], plan, area }),
+    ),
+    isCoarse: !hasGround(materials.atlas, area),
+  };
+}
