@@ -46,6 +46,8 @@ const photoBlock = z.object({
   place: place.nullable(),
   /** The local day where it was taken. */
   day: z.string(),
+  /** Only the author gets this. */
+  fromPrivatePost: z.boolean().optional(),
 });
 export type PhotoBlock = z.infer<typeof photoBlock>;
 

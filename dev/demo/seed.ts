@@ -4,6 +4,7 @@ import { gatherCast } from "./cast";
 import { paintedPosts } from "./painted-posts";
 import { postsFromFolder } from "./photo-folder";
 import { seedPosts } from "./posts";
+import { seedTravelogues } from "./travelogues";
 
 /** Fills the database through the real services, once. */
 export async function seedDemoContent(
@@ -17,5 +18,6 @@ export async function seedDemoContent(
   console.log("Making the demo content…");
   const cast = await gatherCast(context);
   await seedPosts(context, cast, photosDir ? await postsFromFolder(photosDir) : paintedPosts());
+  await seedTravelogues(context, cast);
   await db.execute(sql`create table demo_seeded ()`);
 }

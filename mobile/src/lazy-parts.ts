@@ -2,6 +2,7 @@ import { Platform } from "react-native";
 import { canvas } from "@/canvas";
 import { mapRenderer } from "@/canvas/map";
 import { captureReader } from "@/features/library/usecases/import-files";
+import { calendar } from "@/features/travelogues/components/picker/ChooseDatesButton";
 import { EXTRA_DECODERS } from "@/lib/device/pictures";
 import type { OnDemand } from "@/lib/on-demand";
 
@@ -10,6 +11,7 @@ const PARTS: OnDemand<unknown>[] = [
   captureReader,
   canvas,
   mapRenderer,
+  calendar,
   ...EXTRA_DECODERS,
 ];
 

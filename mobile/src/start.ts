@@ -3,6 +3,7 @@ import { keepReportingSignOuts } from "@/features/auth/usecases/sign-out";
 import { composeHandlers } from "@/features/compose/handlers";
 import { exportPhoto } from "@/features/editor/usecases/export-photo";
 import { postHandlers } from "@/features/posts/handlers";
+import { travelogueHandlers } from "@/features/travelogues/handlers";
 import { watchConnection } from "@/lib/connection";
 import { followSignIn } from "@/lib/space/current-space";
 
@@ -15,6 +16,7 @@ export function startApp(): void {
       // One line for each feature that sends.
       ...postHandlers(space),
       ...composeHandlers(space, exportPhoto),
+      ...travelogueHandlers(space, exportPhoto),
     ]);
   });
 }

@@ -32,14 +32,12 @@ export async function startBadNetwork(serverUrl) {
     if (fate.endsWith("lost")) response.destroy();
     else if (fate === "hotel page") response.end("<h1>Welcome, guest</h1>");
     else if (fate.startsWith("500"))
-      response
-        .writeHead(500)
-        .end(
-          JSON.stringify({
-            error: { code: "internal", message: "Oops." },
-            meta: { requestId: "1" },
-          }),
-        );
+      response.writeHead(500).end(
+        JSON.stringify({
+          error: { code: "internal", message: "Oops." },
+          meta: { requestId: "1" },
+        }),
+      );
     else response.writeHead(answer.status).end(answer.text);
   }
 

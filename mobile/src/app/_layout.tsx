@@ -9,7 +9,7 @@ import { startApp } from "@/start";
 export { CrashScreen as ErrorBoundary } from "@/components/Mishaps";
 
 /** Every other route is for members. The tabs gate themselves. */
-const OPEN_ROUTES = ["(tabs)", "+not-found"];
+const OPEN_ROUTES = ["(tabs)", "+not-found", "t/[token]"];
 
 startApp();
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { SafeAreaView, type Edge } from "react-native-safe-area-context";
+import { GUTTER } from "@/constants/theme";
 import { themed } from "@/lib/theme";
 
 interface Props {
@@ -21,6 +22,14 @@ export function Screen({ children, edges = ["top", "bottom"] }: Props): ReactNod
   );
 }
 
+/** Holds a screen's main button, under whatever scrolls. */
+export function ScreenFoot({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useStyles().foot}>{children}</View>;
+}
+
 const useStyles = themed((colors) =>
-  StyleSheet.create({ page: { flex: 1, backgroundColor: colors.page } }),
+  StyleSheet.create({
+    page: { flex: 1, backgroundColor: colors.page },
+    foot: { gap: 8, padding: GUTTER, paddingTop: 8 },
+  }),
 );

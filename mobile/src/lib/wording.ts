@@ -21,3 +21,14 @@ export function formatCount(count: number): string {
 export function counted(count: number, one: string, many = `${one}s`): string {
   return `${formatCount(count)} ${count === 1 ? one : many}`;
 }
+
+/** "Kyoto", "Kyoto and Osaka", "Tokyo, Kyoto and Osaka". */
+export function listNames(names: string[]): string {
+  return [names.slice(0, -1).join(", "), ...names.slice(-1)].filter(Boolean).join(" and ");
+}
+
+/** "600 m", "2.3 km", "3,200 km". */
+export function formatDistance(km: number): string {
+  const rounded = Number(km.toPrecision(2));
+  return rounded < 1 ? `${Math.round(rounded * 100) * 10} m` : `${formatCount(rounded)} km`;
+}

@@ -66,7 +66,7 @@ export function travelogueView(
     place: block.place && placeView(block.place),
     position: knownPosition(block),
   }));
-  const blocks = located.map(({ photo, place, text }): Block =>
+  const blocks = located.map(({ photo, place, text, postVisibility }): Block =>
     photo
       ? {
           kind: "photo",
@@ -75,6 +75,7 @@ export function travelogueView(
           day: photo.day,
           place,
           placeId: place?.id ?? null,
+          fromPrivatePost: photo.item.capture ? postVisibility === "private" : undefined,
         }
       : { kind: "text", text: text ?? "" },
   );

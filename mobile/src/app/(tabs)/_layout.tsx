@@ -5,6 +5,10 @@ import { TabScene } from "@/components/TabScene";
 import { MembersOnly } from "@/features/auth/components/MembersOnly";
 import { asMember } from "@/features/auth/stores/sign-in-sheet";
 import { OutboxChip } from "@/features/compose/components/OutboxChip";
+import { sendDraft } from "@/features/drafts/errands";
+import { sendTravelogue } from "@/features/travelogues/errands";
+
+const DRAFT_LISTS = { [sendDraft.kind]: "/drafts", [sendTravelogue.kind]: "/travelogues" };
 
 export default function TabsLayout(): ReactNode {
   return (
@@ -17,7 +21,7 @@ export default function TabsLayout(): ReactNode {
       )}
       tabBar={(props) => (
         <TabBar {...props} gate={asMember}>
-          <OutboxChip />
+          <OutboxChip listedAt={DRAFT_LISTS} />
         </TabBar>
       )}
     />

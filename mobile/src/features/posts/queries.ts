@@ -1,4 +1,9 @@
-import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import {
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { useMemo } from "react";
 import { getComments, type Comment } from "@wayflag/contract/comments";
 import { getMemberPosts, getPost, type Post } from "@wayflag/contract/posts";
@@ -35,12 +40,15 @@ export function useMemberPosts(id: string): Paged<Post> {
   });
 }
 
+export function postQuery(id: string): { queryKey: QueryKey; queryFn: () => Promise<Post> } {
+  return { queryKey: postKey(id), queryFn: () => currentApi().call(getPost, { id }) };
+}
+
 /** Starts from a list's copy, so that a post opens at once and offline. */
 export function usePost(id: string): { query: UseQueryResult<Post>; post: Post | null } {
   const cache = useQueryClient();
   const query = useQuery({
-    queryKey: postKey(id),
-    queryFn: () => currentApi().call(getPost, { id }),
+    ...postQuery(id),
     initialData: () => findListedPost(cache, id),
     staleTime: 0,
   });

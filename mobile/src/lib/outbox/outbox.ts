@@ -74,6 +74,13 @@ export class Outbox {
     return this.entries.remove(entryId);
   }
 
+  async withdrawSubject({ kind }: Pick<Errand<unknown>, "kind">, subject: string): Promise<void> {
+    const entry = this.entries
+      .all()
+      .find((queued) => queued.kind === kind && queued.subject === subject);
+    if (entry) await this.withdraw(entry.id);
+  }
+
   retry(entryId: string): Promise<void> {
     this.endWait(entryId);
     return this.entries.update(entryId, () => ({ failures: 0, failed: undefined }));

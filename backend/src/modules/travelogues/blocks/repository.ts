@@ -1,4 +1,5 @@
 import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
+import type { Visibility } from "@wayflag/contract/posts";
 import type { PhotoUse } from "@wayflag/contract/travelogues";
 import { perDatabase, type Database, type Queries } from "@/core/database";
 import { mediaItems } from "@/modules/media/models";
@@ -18,6 +19,7 @@ export interface ShownBlock extends Pick<ItemRow, "lat" | "lng"> {
   text: string | null;
   photo: { item: ShownItem; day: string } | null;
   place: ShownPlace | null;
+  postVisibility: Visibility | null;
 }
 
 export const localDayTaken = sql`(media_items.taken_at at time zone 'UTC' + make_interval(mins => media_items.utc_offset_minutes))::date`;
@@ -29,11 +31,13 @@ const blocksInOrder = perDatabase((db) =>
       photo: sql<ShownBlock["photo"]>`case when ${mediaItems.id} is not null then
         json_build_object('item', ${shownItem(sql.placeholder("viewerId"))}, 'day', ${localDayTaken}) end`,
       place: placeColumns,
+      postVisibility: posts.visibility,
       lat: mediaItems.lat,
       lng: mediaItems.lng,
     })
     .from(travelogueBlocks)
     .leftJoin(mediaItems, eq(mediaItems.id, travelogueBlocks.mediaId))
+    .leftJoin(posts, eq(posts.id, mediaItems.holderId))
     .leftJoin(places, eq(places.id, travelogueBlocks.placeId))
     .where(eq(travelogueBlocks.travelogueId, sql.placeholder("id")))
     .orderBy(travelogueBlocks.position)

@@ -1,6 +1,6 @@
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { LIMITS } from "@wayflag/contract/limits";
 import { caption } from "@wayflag/contract/posts";
 import { Button } from "@/components/Button";
@@ -10,7 +10,7 @@ import { LengthNote } from "@/components/LengthNote";
 import { Notice } from "@/components/Notice";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { RowGroup } from "@/components/Rows";
-import { Screen } from "@/components/Screen";
+import { Screen, ScreenFoot } from "@/components/Screen";
 import { TopBar } from "@/components/TopBar";
 import { GUTTER } from "@/constants/theme";
 import { sendDraft } from "@/features/drafts/errands";
@@ -27,6 +27,7 @@ import { connection } from "@/lib/connection";
 import { goBack, goToTab } from "@/lib/navigation";
 import { useMember, useQueued } from "@/lib/space/hooks";
 import { showToast, toastFailure } from "@/lib/toast";
+import { confirmEdit } from "../usecases/confirm-edit";
 import { confirmDiscard } from "../usecases/draft-choices";
 import { ItemStrip } from "./ItemStrip";
 import { PlaceField } from "./PlaceField";
@@ -104,9 +105,13 @@ function ComposeForm({ draft }: { draft: Draft }): ReactNode {
           />
         </RowGroup>
       </ScrollView>
-      <View style={styles.foot}>
-        <Button label={editing ? "Save changes" : "Publish"} disabled={!ready} onPress={submit} />
-      </View>
+      <ScreenFoot>
+        <Button
+          label={editing ? "Save changes" : "Publish"}
+          disabled={!ready}
+          onPress={editing ? () => toastFailure(confirmEdit(space, draft, submit)) : submit}
+        />
+      </ScreenFoot>
     </Screen>
   );
 }
@@ -137,5 +142,4 @@ export function ComposeScreen({ draft }: { draft: Draft }): ReactNode {
 const styles = StyleSheet.create({
   form: { gap: 14, padding: GUTTER },
   caption: { minHeight: 92 },
-  foot: { paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: GUTTER },
 });

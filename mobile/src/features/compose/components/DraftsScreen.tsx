@@ -4,7 +4,6 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import FilePen from "lucide-react-native/icons/file-pen";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
 import { RowsLoading } from "@/components/Bone";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
@@ -18,19 +17,17 @@ import { CARD_RADIUS, GUTTER } from "@/constants/theme";
 import { DraftPicture } from "@/features/drafts/components/DraftPicture";
 import { useDrafts, type ListedDraft } from "@/features/drafts/hooks/use-drafts";
 import { isEdit } from "@/features/drafts/lib/draft";
-import { useOnline } from "@/lib/connection";
 import { goToTab } from "@/lib/navigation";
 import { useMember } from "@/lib/space/hooks";
 import { themed } from "@/lib/theme";
 import { counted, timeAgo } from "@/lib/wording";
-import { sendingState } from "../lib/sending-state";
+import { useSendingWords } from "../hooks/use-sending-words";
 import { offerDraftChoices } from "../usecases/draft-choices";
 
 function DraftCard({ draft, entry }: ListedDraft): ReactNode {
   const styles = useStyles();
   const { space } = useMember();
-  const online = useOnline();
-  const progress = useStore(space.outbox.progress, (all) => entry && all[entry.id]);
+  const state = useSendingWords(entry);
   const offerOptions = (): void => offerDraftChoices(space, { draft, entry });
   const facts = [
     isEdit(draft) && "Changes to a post",
@@ -55,7 +52,7 @@ function DraftCard({ draft, entry }: ListedDraft): ReactNode {
             {facts.filter(Boolean).join(" · ")}
           </Text>
           <Text variant="smallStrong" tone={entry ? "accent" : "quiet"}>
-            {entry ? sendingState(entry, progress, online).words : "Saved on this device"}
+            {state}
           </Text>
         </View>
       </Tap>

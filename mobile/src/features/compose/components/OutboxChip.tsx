@@ -10,24 +10,26 @@ import { Glyph } from "@/components/Glyph";
 import { Tap } from "@/components/Tap";
 import { Text } from "@/components/Text";
 import { FLOATING, PILL_RADIUS, SCHEMES } from "@/constants/theme";
-import { sendDraft } from "@/features/drafts/errands";
 import { useOnline } from "@/lib/connection";
-import { ENTRIES } from "@/lib/outbox/errand";
+import { ENTRIES, oldestFirst } from "@/lib/outbox/errand";
 import { useCurrentSpace } from "@/lib/space/current-space";
-import { useCollection, useQueued } from "@/lib/space/hooks";
+import { useCollection } from "@/lib/space/hooks";
 import type { MemberSpace } from "@/lib/space/member-space";
 import { toastFailure } from "@/lib/toast";
 import { counted } from "@/lib/wording";
 import { sendingState, type SendingState } from "../lib/sending-state";
 
-const openDrafts = (): void => router.push("/drafts");
+interface Props {
+  /** For each kind of entry that carries a draft, the screen that lists those drafts. */
+  listedAt: Record<string, string>;
+}
 
 function Pill({
   icon,
   words,
   share = 0,
-  onPress = openDrafts,
-}: SendingState & { icon: LucideIcon; onPress?: () => void }): ReactNode {
+  onPress,
+}: SendingState & { icon: LucideIcon; onPress: () => void }): ReactNode {
   return (
     <Tap onPress={onPress} style={styles.pill}>
       <View style={[styles.meter, { width: `${share * 100}%` }]} />
@@ -39,21 +41,31 @@ function Pill({
   );
 }
 
-function MemberChip({ space: { outbox } }: { space: MemberSpace }): ReactNode {
+function MemberChip({ space: { outbox }, listedAt }: Props & { space: MemberSpace }): ReactNode {
   const online = useOnline();
   const progress = useStore(outbox.progress);
-  const drafts = useQueued(sendDraft);
-  const outOfTries = [...useCollection(ENTRIES).items.values()].filter(
-    ({ failed }) => failed && !failed.code,
-  );
+  const entries = oldestFirst(useCollection(ENTRIES).items.values());
+  const drafts = entries.filter(({ kind }) => kind in listedAt);
+  const outOfTries = entries.filter(({ failed }) => failed && !failed.code);
   const going = drafts.filter(({ failed }) => !failed);
   const current = going.find(({ id }) => progress[id]) ?? going[0];
+  const openList = (): void => router.push(listedAt[(current ?? drafts[0])?.kind ?? ""] ?? "/me");
 
   if (current && online)
-    return <Pill icon={CloudUpload} {...sendingState(current, progress[current.id], online)} />;
+    return (
+      <Pill
+        icon={CloudUpload}
+        {...sendingState(current, progress[current.id], online)}
+        onPress={openList}
+      />
+    );
   if (current)
     return (
-      <Pill icon={CloudOff} words={`${counted(going.length, "draft")} waiting for a connection`} />
+      <Pill
+        icon={CloudOff}
+        words={`${counted(going.length, "draft")} waiting for a connection`}
+        onPress={openList}
+      />
     );
   if (outOfTries.length > 0) {
     const retryAll = (): void =>
@@ -62,15 +74,19 @@ function MemberChip({ space: { outbox } }: { space: MemberSpace }): ReactNode {
   }
   return (
     drafts.length > 0 && (
-      <Pill icon={CircleAlert} words={`${counted(drafts.length, "post")} not sent · see why`} />
+      <Pill
+        icon={CircleAlert}
+        words={`${counted(drafts.length, "draft")} not sent · see why`}
+        onPress={openList}
+      />
     )
   );
 }
 
 /** Floats over every tab while something is going out or has failed to. */
-export function OutboxChip(): ReactNode {
+export function OutboxChip(props: Props): ReactNode {
   const space = useCurrentSpace();
-  return space && <MemberChip space={space} />;
+  return space && <MemberChip space={space} {...props} />;
 }
 
 const styles = StyleSheet.create({

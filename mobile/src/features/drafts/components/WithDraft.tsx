@@ -4,18 +4,20 @@ import { RowsLoading } from "@/components/Bone";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { TopBar } from "@/components/TopBar";
+import type { CollectionKind, Identified } from "@/lib/collection";
 import { useCollection } from "@/lib/space/hooks";
-import { DRAFTS, type Draft } from "../lib/draft";
 
 /** Gives a screen its draft, or stands in for it while there is none. */
-export function WithDraft({
+export function WithDraft<Draft extends Identified>({
   id,
+  among,
   children,
 }: {
   id: string;
+  among: CollectionKind<Draft>;
   children: (draft: Draft) => ReactNode;
 }): ReactNode {
-  const { loaded, items } = useCollection(DRAFTS);
+  const { loaded, items } = useCollection(among);
   const draft = items.get(id);
   if (draft) return children(draft);
   return (

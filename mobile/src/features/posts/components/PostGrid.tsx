@@ -5,7 +5,7 @@ import { GridLoading } from "@/components/GridLoading";
 import { PagedList } from "@/components/PagedList";
 import { GRID_GAP } from "@/constants/theme";
 import type { Paged } from "@/lib/cache/use-paged";
-import { useColumnWidth } from "@/lib/layout";
+import { inThrees, useTileSide } from "@/lib/layout";
 import { PostTile } from "./PostTile";
 
 interface Props {
@@ -18,14 +18,8 @@ interface Props {
   noteOf?: (post: Post, large: boolean) => string | undefined;
 }
 
-function inThrees(posts: Post[]): { id: string; posts: Post[] }[] {
-  return posts.flatMap(({ id }, index) =>
-    index % 3 === 0 ? { id, posts: posts.slice(index, index + 3) } : [],
-  );
-}
-
 export function PostGrid({ list, header, empty, mosaic, noteOf }: Props): ReactNode {
-  const side = (useColumnWidth() - 2 * GRID_GAP) / 3;
+  const side = useTileSide();
   const rows = useMemo(() => inThrees(list.items), [list.items]);
 
   function renderRow(posts: Post[], index: number): ReactElement {
@@ -54,7 +48,7 @@ export function PostGrid({ list, header, empty, mosaic, noteOf }: Props): ReactN
     <PagedList
       source={list}
       data={rows}
-      renderItem={({ item, index }) => renderRow(item.posts, index)}
+      renderItem={({ item, index }) => renderRow(item.items, index)}
       ListHeaderComponent={header}
       skeleton={<GridLoading />}
       empty={empty}

@@ -9,6 +9,7 @@ import { askToConfirm, offerChoices } from "@/lib/ask";
 import { goBack } from "@/lib/navigation";
 import type { MemberSpace } from "@/lib/space/member-space";
 import { setLike } from "../errands";
+import { travelogueWarning } from "./travelogue-warnings";
 
 export function openPost(id: string): void {
   asMember(() => router.push(`/posts/${id}`));
@@ -29,6 +30,21 @@ async function deleteOwnPost(space: MemberSpace, postId: string): Promise<void> 
   await space.outbox.add(removePost, { postId });
 }
 
+async function confirmDeletion(space: MemberSpace, { id: postId, media }: Post): Promise<void> {
+  const warning = await travelogueWarning(space, {
+    postId,
+    removedIds: media.map(({ id }) => id),
+    turnsPrivate: false,
+  });
+  askToConfirm(
+    {
+      title: "Delete this post?",
+      message: `Its photos, likes and comments go with it for good. ${warning}`,
+    },
+    { label: "Delete post", run: () => deleteOwnPost(space, postId) },
+  );
+}
+
 export function offerAuthorChoices(space: MemberSpace, post: Post): void {
   offerChoices({ title: "Your post" }, [
     {
@@ -40,14 +56,7 @@ export function offerAuthorChoices(space: MemberSpace, post: Post): void {
       label: "Delete",
       icon: Trash,
       destructive: true,
-      run: () =>
-        askToConfirm(
-          {
-            title: "Delete this post?",
-            message: "Its photos, likes and comments go with it. This can't be undone.",
-          },
-          { label: "Delete post", run: () => deleteOwnPost(space, post.id) },
-        ),
+      run: () => confirmDeletion(space, post),
     },
   ]);
 }

@@ -1,0 +1,1 @@
+export { TraveloguesScreen as default } from "@/features/travelogues/components/TraveloguesScreen";

@@ -1,0 +1,1 @@
+export { NewTravelogueScreen as default } from "@/features/travelogues/components/picker/PickerScreens";

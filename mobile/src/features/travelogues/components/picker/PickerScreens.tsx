@@ -1,0 +1,26 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { goBack } from "@/lib/navigation";
+import { useMember } from "@/lib/space/hooks";
+import { withPhotos, type DraftPhoto, type TravelogueDraft } from "../../lib/travelogue-draft";
+import { changeTravelogueDraft, startTravelogue } from "../../usecases/drafting";
+import { PhotoPicker } from "./PhotoPicker";
+
+export function NewTravelogueScreen(): ReactNode {
+  const { space } = useMember();
+  async function start(photos: DraftPhoto[], title: string): Promise<void> {
+    router.replace(`/travelogues/${await startTravelogue(space, title, photos)}/edit`);
+  }
+  return <PhotoPicker title="New travelogue" blocks={[]} onDone={start} />;
+}
+
+export function AddPhotosScreen({ draft }: { draft: TravelogueDraft }): ReactNode {
+  const { space } = useMember();
+  async function add(photos: DraftPhoto[]): Promise<void> {
+    await changeTravelogueDraft(space, draft.id, ({ blocks }) => ({
+      blocks: withPhotos(blocks, photos),
+    }));
+    goBack(`/travelogues/${draft.id}/edit`);
+  }
+  return <PhotoPicker title="Add photos" blocks={draft.blocks} onDone={add} />;
+}
