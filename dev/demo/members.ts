@@ -1,5 +1,11 @@
 export const DEMO_PASSWORD = "wayflag-demo";
 
+export const DEMO_MODERATOR = {
+  email: "moderator@example.com",
+  displayName: "Demo Moderator",
+  bio: "A demo account that sees the reports.",
+};
+
 export const DEMO_MEMBERS = [
   {
     email: "demo@example.com",
@@ -17,4 +23,5 @@ export const DEMO_MEMBERS = [
     displayName: "Demo Four",
     bio: "A demo account. Cities after dark.",
   },
+  DEMO_MODERATOR,
 ];

@@ -2,6 +2,8 @@ import "@/lib/device/random";
 import { keepReportingSignOuts } from "@/features/auth/usecases/sign-out";
 import { composeHandlers } from "@/features/compose/handlers";
 import { exportPhoto } from "@/features/editor/usecases/export-photo";
+import { messageHandlers } from "@/features/messages/handlers";
+import { followMessages } from "@/features/messages/lib/socket";
 import { postHandlers } from "@/features/posts/handlers";
 import { travelogueHandlers } from "@/features/travelogues/handlers";
 import { watchConnection } from "@/lib/connection";
@@ -17,6 +19,7 @@ export function startApp(): void {
       ...postHandlers(space),
       ...composeHandlers(space, exportPhoto),
       ...travelogueHandlers(space, exportPhoto),
+      ...messageHandlers(space, followMessages(space)),
     ]);
   });
 }

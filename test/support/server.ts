@@ -44,6 +44,7 @@ export async function startTestServer({ env = {}, places, webAppDir } = {}) {
   return {
     url,
     context: server.context,
+    entrances: server.entrances,
     mediaDir,
     mails,
     guest: apiClient(url),

@@ -4,12 +4,13 @@ import { AppFrame } from "@/components/AppFrame";
 import { MembersOnly } from "@/features/auth/components/MembersOnly";
 import { SignInHost } from "@/features/auth/components/SignInHost";
 import { LibraryHost } from "@/features/library/components/LibraryHost";
+import { SendPostHost } from "@/features/messages/components/SendPostHost";
 import { startApp } from "@/start";
 
 export { CrashScreen as ErrorBoundary } from "@/components/Mishaps";
 
 /** Every other route is for members. The tabs gate themselves. */
-const OPEN_ROUTES = ["(tabs)", "+not-found", "t/[token]"];
+const OPEN_ROUTES = ["(tabs)", "+not-found", "rules", "t/[token]"];
 
 startApp();
 
@@ -24,6 +25,7 @@ export default function RootLayout(): ReactNode {
       />
       <SignInHost />
       <LibraryHost />
+      <SendPostHost />
     </AppFrame>
   );
 }

@@ -11,3 +11,9 @@ export function goToTab(tab: "/" | "/nearby" | "/camera" | "/map" | "/me"): void
   if (router.canDismiss()) router.dismissTo(tab);
   else router.navigate(tab);
 }
+
+/** Closes every screen over the tabs, and shows the tab that was open. */
+export function backToTabs(): void {
+  if (router.canDismiss()) router.dismissAll();
+  else router.replace("/");
+}

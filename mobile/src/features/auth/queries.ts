@@ -1,5 +1,8 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { getAccount } from "@wayflag/contract/auth";
+import { getProfile, type SharedProfile } from "@wayflag/contract/members";
+import { getRules, type CommunityRules } from "@wayflag/contract/moderation";
+import { guestApi } from "@/lib/api/connect";
 import { updateAccount } from "@/lib/sign-in";
 import { useMember } from "@/lib/space/hooks";
 
@@ -15,4 +18,17 @@ export function useAccountRefresh(): void {
     },
     meta: { fleeting: true },
   });
+}
+
+export function useProfile(id: string): UseQueryResult<SharedProfile> {
+  const { api } = useMember().space;
+  return useQuery({
+    queryKey: ["profile", id],
+    queryFn: () => api.call(getProfile, { id }),
+    staleTime: 0,
+  });
+}
+
+export function useRules(): UseQueryResult<CommunityRules> {
+  return useQuery({ queryKey: ["rules"], queryFn: () => guestApi.call(getRules, {}) });
 }

@@ -7,6 +7,7 @@ import { Text } from "@/components/Text";
 import { guestApi } from "@/lib/api/connect";
 import { useApiForm } from "@/lib/use-api-form";
 import type { StepProps } from "../lib/steps";
+import { RulesAgreement } from "./Rules";
 
 export function CodeRequestStep({ email, goTo }: StepProps): ReactNode {
   const form = useApiForm(requestCode.input, { email }, async (values) => {
@@ -27,6 +28,7 @@ export function CodeRequestStep({ email, goTo }: StepProps): ReactNode {
         onSubmitEditing={form.submit}
       />
       <InlineError message={form.failure} />
+      <RulesAgreement />
       <Button label="Send code" busy={form.busy} onPress={form.submit} />
       <Button
         label="Use a password instead"

@@ -8,6 +8,7 @@ import { InlineError } from "@/components/InlineError";
 import { guestApi } from "@/lib/api/connect";
 import { useApiForm } from "@/lib/use-api-form";
 import type { StepProps } from "../lib/steps";
+import { RulesAgreement } from "./Rules";
 
 export function LogInStep({ email, goTo, onSignedIn }: StepProps): ReactNode {
   const form = useApiForm(logIn.input, { email, password: "" }, async (values) =>
@@ -78,6 +79,7 @@ export function SignUpStep({ email, goTo, onSignedIn }: StepProps): ReactNode {
         onSubmitEditing={form.submit}
       />
       <InlineError message={form.failure} />
+      <RulesAgreement />
       <Button label="Create account" busy={form.busy} onPress={form.submit} />
       <Button
         label="Have an account? Sign in"

@@ -5,7 +5,7 @@ import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
 import { saveSignIn } from "@/lib/sign-in";
 import type { Step, StepProps } from "../lib/steps";
-import { closeSignInSheet, useSignInSheet } from "../stores/sign-in-sheet";
+import { closeSignInSheet, needsName, useSignInSheet } from "../stores/sign-in-sheet";
 import { CodeRequestStep, CodeStep } from "./CodeSteps";
 import { NameStep } from "./NameStep";
 import { LogInStep, SignUpStep } from "./PasswordSteps";
@@ -34,7 +34,7 @@ const STEPS: Record<Step, { title: string; Body: (props: StepProps) => ReactNode
 
 function SignInFlow(): ReactNode {
   const [{ step, email }, setPosition] = useState<{ step: Step; email: string }>({
-    step: "logIn",
+    step: needsName() ? "name" : "logIn",
     email: "",
   });
 

@@ -1,12 +1,22 @@
 import { create } from "zustand";
+import { useSignIn } from "@/lib/sign-in";
 import { useCurrentSpace } from "@/lib/space/current-space";
 import type { MemberSpace } from "@/lib/space/member-space";
 import { toastFailure } from "@/lib/toast";
 
 type MemberAction = (space: MemberSpace) => unknown;
 
-/** While the sheet is open, this holds what the guest was about to do. */
-export const useSignInSheet = create<{ resume: MemberAction } | null>(() => null);
+export function needsName(): boolean {
+  return useSignIn.getState()?.account.needsName === true;
+}
+
+/**
+ * While the sheet is open, this holds what the guest was about to do. It starts open for a member
+ * who closed it before choosing a name.
+ */
+export const useSignInSheet = create<{ resume: MemberAction } | null>(() =>
+  needsName() ? { resume: () => undefined } : null,
+);
 
 /** Runs the action now for a member, and for a guest once they have signed in. */
 export function asMember(action: MemberAction): void {

@@ -23,9 +23,15 @@ import { useFeed } from "../queries";
 interface Props {
   /** Called once the feed is on the screen with a connection, and whenever the connection returns. */
   onShownToMember: () => void;
+  /** Stands in the header, where a guest has Sign in. */
+  memberAction: ReactNode;
 }
 
-function Feed({ isMember, onShownToMember }: Props & { isMember: boolean }): ReactNode {
+function Feed({
+  isMember,
+  onShownToMember,
+  memberAction,
+}: Props & { isMember: boolean }): ReactNode {
   const styles = useStyles();
   const feed = useFeed();
   const list = useRef<FlashListRef<Post>>(null);
@@ -47,7 +53,11 @@ function Feed({ isMember, onShownToMember }: Props & { isMember: boolean }): Rea
         <Wordmark />
         <View style={styles.actions}>
           <RefreshButton onRefresh={refreshFromTop} />
-          {!isMember && <Button label="Sign in" look="link" onPress={openSignInSheet} />}
+          {isMember ? (
+            memberAction
+          ) : (
+            <Button label="Sign in" look="link" onPress={openSignInSheet} />
+          )}
         </View>
       </View>
       <OfflineBanner />

@@ -7,6 +7,8 @@ import { IconButton } from "@/components/IconButton";
 import { MemberLink } from "@/components/MemberLink";
 import { Text } from "@/components/Text";
 import { GUTTER } from "@/constants/theme";
+import { blockChoice } from "@/features/safety/usecases/block";
+import { reportChoice } from "@/features/safety/usecases/report";
 import { offerChoices } from "@/lib/ask";
 import { useMember } from "@/lib/space/hooks";
 import { timeAgo } from "@/lib/wording";
@@ -21,12 +23,11 @@ export function CommentRow({
   comment: ShownComment;
   postAuthorId: string;
 }): ReactNode {
-  const {
-    account,
-    space: { outbox },
-  } = useMember();
+  const { account, space } = useMember();
+  const { outbox } = space;
   const { id, postId, author, text, unsent } = comment;
-  const mayDelete = account.id === author.id || account.id === postAuthorId;
+  const isOwn = account.id === author.id;
+  const mayDelete = isOwn || account.id === postAuthorId;
   const unsentNote = unsent?.failed ? "Not sent" : "Sending…";
 
   async function remove(): Promise<void> {
@@ -38,7 +39,9 @@ export function CommentRow({
   function offerOptions(): void {
     offerChoices({ title: "Comment", message: unsent?.failed?.reason }, [
       unsent?.failed && { label: "Try again", icon: RotateCw, run: () => outbox.retry(unsent.id) },
-      { label: "Delete comment", icon: Trash, destructive: true, run: remove },
+      !isOwn && reportChoice({ kind: "comment", id }),
+      !isOwn && blockChoice(space, author),
+      mayDelete && { label: "Delete comment", icon: Trash, destructive: true, run: remove },
     ]);
   }
 
@@ -49,9 +52,7 @@ export function CommentRow({
         <Text variant="small" tone={unsent?.failed ? "accent" : "quiet"} style={styles.time}>
           {unsent ? unsentNote : timeAgo(comment.createdAt)}
         </Text>
-        {mayDelete && (
-          <IconButton icon={Ellipsis} label="Comment options" tone="quiet" onPress={offerOptions} />
-        )}
+        <IconButton icon={Ellipsis} label="Comment options" tone="quiet" onPress={offerOptions} />
       </View>
       <Text selectable style={styles.text}>
         {text}

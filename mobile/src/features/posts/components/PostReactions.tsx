@@ -1,12 +1,15 @@
 import Heart from "lucide-react-native/icons/heart";
 import MessageCircle from "lucide-react-native/icons/message-circle";
+import Send from "lucide-react-native/icons/send";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Post } from "@wayflag/contract/posts";
 import { Glyph } from "@/components/Glyph";
 import { Tap } from "@/components/Tap";
 import { Text } from "@/components/Text";
+import { asMember } from "@/features/auth/stores/sign-in-sheet";
 import { counted, formatCount } from "@/lib/wording";
+import { usePostToSend } from "../stores/post-to-send";
 import { likeAsMember } from "../usecases/post-actions";
 
 export function PostReactions({
@@ -35,6 +38,15 @@ export function PostReactions({
         <Glyph icon={MessageCircle} />
         <Text variant="strong">{formatCount(commentCount)}</Text>
       </Tap>
+      {post.visibility === "public" && post.status === "published" && (
+        <Tap
+          aria-label="Send this post"
+          onPress={() => asMember(() => usePostToSend.setState(post, true))}
+          style={[styles.reaction, styles.send]}
+        >
+          <Glyph icon={Send} />
+        </Tap>
+      )}
     </View>
   );
 }
@@ -42,4 +54,5 @@ export function PostReactions({
 const styles = StyleSheet.create({
   reactions: { flexDirection: "row", gap: 16 },
   reaction: { flexDirection: "row", alignItems: "center", gap: 6 },
+  send: { justifyContent: "flex-end", marginLeft: "auto" },
 });

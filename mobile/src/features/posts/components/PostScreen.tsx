@@ -22,6 +22,7 @@ import { useMember } from "@/lib/space/hooks";
 import { sendComment } from "../errands";
 import { useComments, usePost } from "../queries";
 import { offerAuthorChoices } from "../usecases/post-actions";
+import { offerReaderChoices } from "../usecases/reader-choices";
 import { CommentRow } from "./CommentRow";
 import { PostByline } from "./PostByline";
 import { PostsLoading } from "./PostCard";
@@ -106,14 +107,15 @@ function PostWithComments({
 export function PostScreen({ id }: { id: string }): ReactNode {
   const { account, space } = useMember();
   const { query, post } = usePost(id);
+  const offerOptions = post?.author.id === account.id ? offerAuthorChoices : offerReaderChoices;
   return (
     <Screen>
       <TopBar title="Post">
-        {post?.author.id === account.id && (
+        {post && (
           <IconButton
             icon={Ellipsis}
             label="Post options"
-            onPress={() => offerAuthorChoices(space, post)}
+            onPress={() => offerOptions(space, post)}
           />
         )}
       </TopBar>

@@ -1,72 +1,57 @@
 import { router } from "expo-router";
 import Camera from "lucide-react-native/icons/camera";
 import Images from "lucide-react-native/icons/images";
-import LogOut from "lucide-react-native/icons/log-out";
+import Settings from "lucide-react-native/icons/settings";
+import Share from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Avatar } from "@/components/Avatar";
 import { Button } from "@/components/Button";
+import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { OfflineBanner } from "@/components/OfflineBanner";
-import { Row, RowGroup } from "@/components/Rows";
+import { RowGroup } from "@/components/Rows";
 import { Screen } from "@/components/Screen";
 import { TabHeading } from "@/components/TabHeading";
-import { Text } from "@/components/Text";
-import { GUTTER } from "@/constants/theme";
-import { useAccountRefresh } from "@/features/auth/queries";
-import { signOut } from "@/features/auth/usecases/sign-out";
+import { SignOutRow } from "@/features/auth/components/SignOutRow";
+import { useAccountRefresh, useProfile } from "@/features/auth/queries";
 import { DraftsRow } from "@/features/compose/components/DraftsRow";
+import { MessagesButton } from "@/features/messages/components/MessagesButton";
 import { PostGrid } from "@/features/posts/components/PostGrid";
 import { useMemberPosts } from "@/features/posts/queries";
-import { askToConfirm } from "@/lib/ask";
-import { goToTab } from "@/lib/navigation";
+import { ReportsRow } from "@/features/safety/components/ReportsScreen";
 import { useMember } from "@/lib/space/hooks";
-
-function confirmSignOut(): void {
-  askToConfirm(
-    {
-      title: "Sign out?",
-      message: "Your drafts and anything unsent stay on this device until you sign in again.",
-    },
-    {
-      label: "Sign out",
-      run() {
-        goToTab("/");
-        signOut();
-      },
-    },
-  );
-}
+import { shareProfile } from "../usecases/share-profile";
+import { ProfileHeader } from "./ProfileHeader";
 
 export function MeScreen(): ReactNode {
   const { account } = useMember();
   const posts = useMemberPosts(account.id);
+  const shared = useProfile(account.id).data;
   useAccountRefresh();
 
   return (
     <Screen edges={["top"]}>
-      <TabHeading title="Me" />
+      <TabHeading title="Me">
+        {shared && (
+          <IconButton icon={Share} label="Share profile" onPress={() => shareProfile(shared)} />
+        )}
+        <MessagesButton />
+        <IconButton icon={Settings} label="Settings" onPress={() => router.push("/settings")} />
+      </TabHeading>
       <OfflineBanner />
       <PostGrid
         list={posts}
         header={
-          <View style={styles.header}>
-            <RowGroup>
-              <View style={styles.card}>
-                <Avatar member={account} size={56} />
-                <Text variant="title" style={styles.name}>
-                  {account.displayName}
-                </Text>
-              </View>
-            </RowGroup>
+          <ProfileHeader
+            profile={account}
+            withoutBio={account.needsName ? "Choose your name" : "Say a little about yourself"}
+            onEdit={() => router.push("/settings/profile")}
+          >
             <RowGroup>
               <DraftsRow />
-              <Row icon={LogOut} title="Sign out" accessory={null} onPress={confirmSignOut} />
+              {account.isModerator && <ReportsRow />}
+              <SignOutRow />
             </RowGroup>
-            <Text role="heading" aria-level={2} variant="title" style={styles.heading}>
-              Posts
-            </Text>
-          </View>
+          </ProfileHeader>
         }
         empty={
           <Notice
@@ -81,10 +66,3 @@ export function MeScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: 8, paddingHorizontal: GUTTER },
-  card: { flexDirection: "row", alignItems: "center", gap: 14, padding: GUTTER },
-  name: { flex: 1 },
-  heading: { marginVertical: 10 },
-});

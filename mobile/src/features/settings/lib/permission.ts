@@ -1,0 +1,3 @@
+export type Permission = "camera" | "microphone" | "location" | "library";
+
+export type PermissionState = "granted" | "limited" | "denied" | "prompt";
