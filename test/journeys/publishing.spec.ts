@@ -1,6 +1,7 @@
 import { truncate, writeFile } from "node:fs/promises";
 import sharp from "sharp";
 import { expect, test } from "../support/journey";
+import { settledMap } from "../support/map";
 import {
   download,
   KYOTO,
@@ -48,6 +49,11 @@ test("a new member's geotagged photo becomes a post in the feed and a flag on th
   await expect(button(page, "Photo by Noor at Kyoto")).toBeVisible();
   await openTab(page, "Me");
   await expect(button(page, "Photo by Noor at Kyoto")).toBeVisible();
+
+  await openTab(page, "Map");
+  const [flag] = (await settledMap(page, { flags: 1 })).flags;
+  await page.mouse.click(flag.x, flag.y);
+  await expect(shown(page, "Temples before breakfast")).toBeVisible();
 });
 
 test("Acceptance 6, Missing location: the place is empty, and a search result can be chosen", async ({

@@ -41,7 +41,9 @@ function byTile(labels: MapLabel[]): Iterable<{ tile: TileId; towns: MapLabel[] 
 export async function makePacks(): Promise<[string, Uint8Array][]> {
   const packs: Record<string, Record<string, Uint8Array>> = {};
   function add(pack: string, entry: string, bytes: Uint8Array): void {
-    (packs[pack] ??= {})[entry] = bytes;
+    // Open sea gets its archive too, so that the app can tell it from one that failed to load.
+    const entries = (packs[pack] ??= {});
+    if (bytes.length > 0) entries[entry] = bytes;
   }
 
   const earth = await readNaturalEarth();

@@ -59,7 +59,7 @@ function inlandLayers(inland: NaturalEarth["inland"]): Layers {
   };
 }
 
-/** Every tile that has land in it, as a Mapbox vector tile. */
+/** Every tile, as a Mapbox vector tile. One of open sea has no bytes. */
 export function* shapeTiles(earth: NaturalEarth): Generator<[TileId, Uint8Array]> {
   // Mercator stretches north and south by the secant of the latitude.
   const weighted = presimplify(
@@ -82,7 +82,6 @@ export function* shapeTiles(earth: NaturalEarth): Generator<[TileId, Uint8Array]
           const tile = layer.getTile(level, x, y);
           return tile?.features.length ? [[name, tile] as const] : [];
         });
-        if (filled.length === 0) continue;
         const options = { version: 2, extent: TILE_EXTENT };
         yield [{ level, x, y }, fromGeojsonVt(Object.fromEntries(filled), options)];
       }

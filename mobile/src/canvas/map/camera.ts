@@ -49,11 +49,11 @@ export function zoomed(camera: Camera, change: number, focus: Point, size: Size)
   };
 }
 
-/** Keeps the view from leaving the world at the poles. */
+/** A pole may come a quarter of the way into the view, so that flags near it clear the controls. */
 export function heldInWorld(camera: Camera, size: Size): Camera {
   "worklet";
   const zoom = Math.max(widestZoom(size), camera.zoom);
-  const edge = Math.min(0.5, size.height / 2 / worldSize(zoom));
+  const edge = Math.min(0.5, size.height / 4 / worldSize(zoom));
   return { x: camera.x, y: Math.min(1 - edge, Math.max(edge, camera.y)), zoom };
 }
 

@@ -26,6 +26,7 @@ export interface ScaleBar {
 
 /** Where everything on a still map goes, in points from its corner. */
 export interface StillPlan {
+  stops: Position[];
   size: Size;
   camera: Camera;
   isCloseUp: boolean;
@@ -100,6 +101,7 @@ export function planStill(stops: Position[], isRoute: boolean, size: Size): Stil
   for (const { x, y, stops: numbers } of badges)
     for (const number of numbers) points[number - 1] = { x, y };
   return {
+    stops,
     size,
     camera,
     isCloseUp: camera.zoom > CLOSE_UP_ZOOM,

@@ -20,9 +20,9 @@ import {
 import type { MapControls, MapFlag } from "../../map/types";
 import { watchWheel } from "./device/wheel";
 import { footprintScenes } from "./footprint-scene";
-import { mapGestures } from "./gestures";
 import type { Materials } from "./materials";
 import { useFrames } from "./use-frames";
+import { useGestures } from "./use-gestures";
 import { FLIGHT_MS, GLIDE_MS, useSteering } from "./use-steering";
 
 /** A lone flag is shown with its country around it. */
@@ -98,10 +98,11 @@ export function LiveMap<Flag extends MapFlag>({
     const target = { ...framed, zoom: Math.max(splitsAt, framed.zoom) };
     scheduleOnUI(flyTo, nearestCopy(target, marker.x), GLIDE_MS);
   }
+  const gestures = useGestures(steering, size, tap);
 
   return (
     <GestureHandlerRootView style={size}>
-      <GestureDetector gesture={mapGestures(steering, size, tap)}>
+      <GestureDetector gesture={gestures}>
         <View collapsable={false} style={size}>
           <View ref={surface} style={size}>
             {drawing && (

@@ -6,7 +6,7 @@ import { remembering } from "./remembering";
 import type { Patch } from "./scene";
 import { paintTile, type TilePictures } from "./tile-pictures";
 
-const KEPT_TILES = 48;
+const KEPT_TILES = 100;
 const PATIENCE_MS = 3000;
 
 /** Covers an area with tiles. One that hasn't arrived is cut from the nearest level above it. */

@@ -1,4 +1,7 @@
 import { Skia, type SkCanvas } from "@shopify/react-native-skia";
+import { distanceKm, type Position } from "@wayflag/contract/geo";
+import type { MapLabel } from "@wayflag/contract/map/labels";
+import { project, type Point } from "@wayflag/contract/map/tiles";
 import { SCHEMES, type Colors, type Scheme } from "@/constants/theme";
 import { boxAround, gapBetween, moved, type Box } from "../../map/boxes";
 import { CLOSEST_ZOOM, panned } from "../../map/camera";
@@ -13,9 +16,14 @@ import { drawPng, drawShape, drawWords } from "./pen";
 import { drawScene } from "./scene";
 import { stampMaker } from "./stamps";
 
-/** About 15 km each way, at the closest zoom. */
-const TOWN_SEARCH = { width: 1000, height: 1000 };
 const LINE_STEP = 8;
+
+/** About 15 km each way, at the zoom that has every town. */
+const townSearchAround = ({ x, y }: Point): Area =>
+  areaSeen({ x, y, zoom: CLOSEST_ZOOM }, { width: 1000, height: 1000 });
+
+/** A cautious guess: 5 km for a city of a million. */
+const radiusKm = ({ population }: MapLabel): number => Math.max(0.3, Math.sqrt(population) / 200);
 
 interface Sheet {
   canvas: SkCanvas;
@@ -36,8 +44,18 @@ function alongRoute({ points }: StillPlan): Box[] {
   });
 }
 
+/** The town, however small, that all of these stops lie in. */
+function townHolding({ gazetteer }: Materials, stops: Position[]): MapLabel | undefined {
+  const [first] = stops;
+  if (!first) return undefined;
+  return gazetteer(townSearchAround(project(first)))
+    .map(({ label }) => label)
+    .filter((town) => stops.every((stop) => distanceKm(stop, town) <= radiusKm(town)))
+    .sort((a, b) => distanceKm(first, a) - distanceKm(first, b))[0];
+}
+
 function drawLand({ canvas, materials, colors, plan, area }: Sheet): void {
-  const { camera, size, points, badges } = plan;
+  const { stops, camera, size, points, badges } = plan;
   const isRoute = badges.length > 0;
   const stamps = stampMaker(materials, colors);
   const layout = new Layout(area);
@@ -45,14 +63,12 @@ function drawLand({ canvas, materials, colors, plan, area }: Sheet): void {
   if (isRoute) layout.reserve([...badges.map(badgeBox), ...alongRoute(plan)]);
   else layout.reserve(points.map((point) => moved(flagBox(), point)));
 
-  // A stop that is a town is named, however small the town. Several on one spot have no one name.
-  const stops = isRoute ? badges.filter(({ text }) => !/[–…]/.test(text)) : points;
   const sides = isRoute ? (["belowStop", "aboveStop"] as const) : (["flag"] as const);
-  for (const stop of stops) {
-    const spot = panned(camera, size.width / 2 - stop.x, size.height / 2 - stop.y);
-    const around = areaSeen({ ...spot, zoom: CLOSEST_ZOOM }, { width: 16, height: 16 });
-    const [town] = materials.gazetteer(around);
-    if (town) sides.some((side) => layout.putIfFree(stamps.name(town.label.name, side), spot));
+  for (const { x, y } of isRoute ? badges : points) {
+    const here = stops.filter((_, index) => points[index]?.x === x && points[index].y === y);
+    const town = townHolding(materials, here);
+    const spot = panned(camera, size.width / 2 - x, size.height / 2 - y);
+    if (town) sides.some((side) => layout.putIfFree(stamps.name(town.name, side), spot));
   }
   layout.putLabels(materials.gazetteer(area), stamps);
 
@@ -89,9 +105,7 @@ export async function drawStillGround(
   density: number,
 ): Promise<{ uri: string; isCoarse: boolean }> {
   const { camera, size, isCloseUp } = plan;
-  const area = isCloseUp
-    ? areaSeen({ ...camera, zoom: CLOSEST_ZOOM }, TOWN_SEARCH)
-    : areaSeen(camera, size);
+  const area = isCloseUp ? townSearchAround(camera) : areaSeen(camera, size);
   await awaitGround(materials.atlas, area);
   const draw = isCloseUp ? drawCloseUp : drawLand;
   return {

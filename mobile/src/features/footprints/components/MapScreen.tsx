@@ -34,7 +34,7 @@ export function MapScreen(): ReactNode {
   const colors = useColors();
   const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const footprints = useFootprints(isFocused);
+  const footprints = useFootprints();
   const { module: renderer, failed, retry } = useOnDemand(mapRenderer);
   const isChipShown = useQueued(sendDraft).length > 0;
   const [size, measure] = useSize();

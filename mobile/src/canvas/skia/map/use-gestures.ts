@@ -1,4 +1,5 @@
 import { Gesture, type ComposedGesture } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import type { Point } from "@wayflag/contract/map/tiles";
 import type { Size } from "@wayflag/contract/media";
@@ -10,7 +11,7 @@ const GLIDE_SECONDS = GLIDE_MS / 1000 / 3;
 /** In points a second. Below the slowest, the finger was put down, not flung. */
 const FLING = { slowest: 120, fastest: 4000 };
 
-export function mapGestures(
+export function useGestures(
   { current, destination, jumpTo, flyTo }: Steering,
   size: Size,
   onTap: (tap: Point, camera: Camera) => void,
@@ -27,10 +28,15 @@ export function mapGestures(
       flyTo(panned(current(), velocityX * seconds, velocityY * seconds), GLIDE_MS);
     });
 
-  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-    if (scaleChange > 0)
-      jumpTo(zoomed(current(), Math.log2(scaleChange), { x: focalX, y: focalY }, size));
-  });
+  // In a browser the pinch's own focal point is measured from the window, not from the view.
+  const focus = useSharedValue({ x: size.width / 2, y: size.height / 2 });
+  const pinch = Gesture.Pinch()
+    .onTouchesMove(({ allTouches: [one, other] }) => {
+      if (one && other) focus.set({ x: (one.x + other.x) / 2, y: (one.y + other.y) / 2 });
+    })
+    .onChange(({ scaleChange }) => {
+      if (scaleChange > 0) jumpTo(zoomed(current(), Math.log2(scaleChange), focus.get(), size));
+    });
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
