@@ -8,9 +8,9 @@ export function buildPlaces(): Promise<void> {
     new URL("places.version", OUTPUT),
     [new URL(".", import.meta.url)],
     async () => {
-      const { readTowns } = await import("./towns");
+      const { gatherPlaces } = await import("./dataset");
       await mkdir(OUTPUT, { recursive: true });
-      const lines = (await readTowns()).map((place) => JSON.stringify(place));
+      const lines = (await gatherPlaces()).map((place) => JSON.stringify(place));
       await writeFile(new URL("places.ndjson", OUTPUT), lines.join("\n"));
     },
   );
