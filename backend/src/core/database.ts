@@ -44,10 +44,10 @@ export async function withStartupLock(db: Database, work: () => Promise<void>): 
 }
 
 /** Builds a hot query once per database; building it per request costs two thirds of its speed. */
-export function perDatabase<Built extends object>(
-  build: (db: Database) => Built,
-): (db: Database) => Built {
-  const built = new WeakMap<Database, Built>();
+export function perDatabase<Built extends object, Db extends Queries = Database>(
+  build: (db: Db) => Built,
+): (db: Db) => Built {
+  const built = new WeakMap<Db, Built>();
   return (db) => {
     const value = built.get(db) ?? build(db);
     built.set(db, value);

@@ -11,6 +11,7 @@ import { mediaRoutes } from "./media/routes";
 import { memberRoutes } from "./members/routes";
 import { messageRoutes } from "./messages/routes";
 import { moderationRoutes } from "./moderation/routes";
+import { nearbyRoutes } from "./nearby/routes";
 import { placeRoutes } from "./places/routes";
 import { renderVideosJob } from "./posts/jobs";
 import { postRoutes } from "./posts/routes";
@@ -23,6 +24,7 @@ export const ROUTES: ((api: Api, context: Context, events: SocketApi) => void)[]
   memberRoutes,
   authRoutes,
   postRoutes,
+  nearbyRoutes,
   footprintRoutes,
   travelogueRoutes,
   messageRoutes,

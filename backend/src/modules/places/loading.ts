@@ -2,9 +2,12 @@ import { pipeline } from "node:stream/promises";
 import geohash from "ngeohash";
 import type { PoolClient } from "pg";
 import { from as copyFrom } from "pg-copy-streams";
-import { foldName, type PlaceRecord } from "@wayflag/contract/place-dataset";
+import { isSettlement, townReachKm, type PlaceRecord } from "@wayflag/contract/place-dataset";
 import type { Context } from "@/core/context";
+import type { Database } from "@/core/database";
+import { boundsOfCircle } from "./circles";
 import { placeDataset } from "./models";
+import { indexedNames, qualifiersOf } from "./search/indexing";
 
 /** The place interface: where the world's places come from. An entry point hands one in. */
 export interface PlaceSource {
@@ -12,7 +15,32 @@ export interface PlaceSource {
   records(): Iterable<PlaceRecord> | AsyncIterable<PlaceRecord>;
 }
 
-type Cell = string | number | null;
+type Cell = string | number | null | undefined;
+
+function reachOf(place: PlaceRecord): string | null {
+  const km = isSettlement(place) ? townReachKm(place.population) : place.radiusKm;
+  if (!km) return null;
+  const { west, south, east, north } = boundsOfCircle(place, km);
+  return `(${west},${south}),(${east},${north})`;
+}
+
+const PLACE_CELLS: Record<string, (place: PlaceRecord) => Cell> = {
+  id: (place) => place.id,
+  source_id: (place) => place.sourceId,
+  kind: (place) => place.kind,
+  name: (place) => place.name,
+  region: (place) => place.region,
+  country_code: (place) => place.countryCode,
+  lat: (place) => place.lat,
+  lng: (place) => place.lng,
+  geohash: ({ lat, lng }) => geohash.encode(lat, lng, 7),
+  population: (place) => place.population,
+  town_id: (place) => place.town?.id,
+  town_name: (place) => place.town?.name,
+  radius_km: (place) => place.radiusKm ?? 0,
+  reach: reachOf,
+  qualifiers: qualifiersOf,
+};
 
 const csvCell = (cell: Cell): string =>
   typeof cell === "string" ? `"${cell.replaceAll('"', '""')}"` : String(cell ?? "");
@@ -38,50 +66,64 @@ async function copyInto(
   );
 }
 
-/** Places are added and updated but never removed, so every post keeps its own. */
-export async function loadPlaces({ db, log }: Context, source: PlaceSource): Promise<void> {
-  const [loaded] = await db.select().from(placeDataset);
-  if (loaded?.version === source.version) return;
-  log.info({ version: source.version }, "loading places");
+/** A place that the source has dropped is retired: it names nothing new, and its posts keep it. */
+async function mergePlaces(client: PoolClient, source: PlaceSource): Promise<void> {
+  const [columns, cells] = [Object.keys(PLACE_CELLS), Object.values(PLACE_CELLS)];
+  await client.query("create temp table arriving (like places) on commit drop");
+  await copyInto(client, `arriving (${columns.join()})`, source, (place) => [
+    cells.map((cellOf) => cellOf(place)),
+  ]);
+  // In geohash order, neighbours share pages.
+  await client.query(`
+    update places set reach = null
+    where reach is not null and not exists (select from arriving where arriving.id = places.id);
+    insert into places select * from arriving order by geohash
+    on conflict (id) do update set ${columns
+      .map((name) => `${name} = excluded.${name}`)
+      .slice(1)
+      .join()}
+    where places::text <> excluded::text;
+    analyze places`);
+}
 
-  const columns = [
-    "source_id",
-    "kind",
-    "name",
-    "region",
-    "country_code",
-    "lat",
-    "lng",
-    "geohash",
-    "population",
-  ];
+/** Building the indexes afterwards is several times faster than filling them row by row. */
+async function replaceNames(client: PoolClient, source: PlaceSource): Promise<void> {
+  const { rows: indexes } = await client.query<{ name: string; definition: string }>(`
+    select indexrelid::regclass::text as name, pg_get_indexdef(indexrelid) as definition
+    from pg_index where indrelid = 'place_names'::regclass`);
+  await client.query(`truncate place_names; drop index ${indexes.map(({ name }) => name).join()}`);
+  await copyInto(client, "place_names (place_id, folded, whole, begun, tier)", source, (place) =>
+    indexedNames(place).map((name) => [place.id, name.folded, name.whole, name.begun, name.tier]),
+  );
+  await client.query(
+    [...indexes.map(({ definition }) => definition), "analyze place_names"].join(";"),
+  );
+}
+
+async function inTransaction(
+  db: Database,
+  work: (client: PoolClient) => Promise<void>,
+): Promise<void> {
   const client = await db.$client.connect();
   try {
-    await client.query("begin; create temp table arriving (like places) on commit drop");
-    await copyInto(client, `arriving (id, ${columns.join()})`, source, (place) => [
-      [
-        place.id,
-        place.sourceId,
-        place.kind,
-        place.name,
-        place.region,
-        place.countryCode,
-        place.lat,
-        place.lng,
-        geohash.encode(place.lat, place.lng, 7),
-        place.population,
-      ],
-    ]);
-    await client.query(`
-      insert into places select * from arriving
-      on conflict (id) do update set ${columns.map((name) => `${name} = excluded.${name}`).join()};
-      truncate place_names, place_dataset`);
-    await copyInto(client, "place_names", source, ({ id, name, otherNames }) =>
-      [...new Set([name, ...otherNames].map(foldName))].map((folded) => [folded, id]),
-    );
-    await client.query("insert into place_dataset values ($1)", [source.version]);
-    await client.query("analyze places, place_names; commit");
+    await client.query("begin; set local work_mem = '96MB'");
+    await work(client);
+    await client.query("commit");
   } finally {
     client.release(true);
   }
+}
+
+/** Brings the database to the source's version. The version goes last, so a cut load starts again. */
+export async function loadPlaces({ db, log }: Context, source: PlaceSource): Promise<void> {
+  const { version } = source;
+  const [loaded] = await db.select().from(placeDataset);
+  if (loaded?.version === version) return;
+  log.info({ version }, "loading places");
+
+  await db.delete(placeDataset);
+  await Promise.all(
+    [mergePlaces, replaceNames].map((load) => inTransaction(db, (client) => load(client, source))),
+  );
+  await db.insert(placeDataset).values({ version });
 }

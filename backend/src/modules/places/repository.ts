@@ -1,8 +1,9 @@
-import { desc, eq, getTableColumns, sql } from "drizzle-orm";
-import type { Queries } from "@/core/database";
-import { placeNames, places } from "./models";
+import { eq, sql, type SQL } from "drizzle-orm";
+import { EARTH_RADIUS_KM, type Position } from "@wayflag/contract/geo";
+import { perDatabase, type Queries } from "@/core/database";
+import { places } from "./models";
 
-export type PlaceRow = typeof places.$inferSelect;
+type PlaceRow = typeof places.$inferSelect;
 
 /** What a query that joins `places` selects for `placeView`. */
 export const placeColumns = {
@@ -18,35 +19,55 @@ export const placeColumns = {
 };
 export type ShownPlace = Pick<PlaceRow, keyof typeof placeColumns>;
 
-export async function findPlace(db: Queries, id: string): Promise<PlaceRow | undefined> {
-  const [row] = await db.select().from(places).where(eq(places.id, id));
+const sizedColumns = { ...placeColumns, population: places.population, radiusKm: places.radiusKm };
+export type SizedPlace = Pick<PlaceRow, keyof typeof sizedColumns>;
+
+/** A placeholder whose value the planner can't see. Seeing it, PostgreSQL plans every call anew. */
+export function given(name: string, type: string): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)}`;
+}
+
+// Rounded, since PostgreSQL raises an error where the square of a tiny angle underflows.
+const [givenLat, givenLng] = ["lat", "lng"].map(
+  (name) => sql`(select round(${sql.placeholder(name)}::numeric, 15)::float8)`,
+);
+
+/** A place's great-circle distance from the placeholders `lat` and `lng`, or half the globe without them. */
+export const kmFromGivenPosition: SQL = sql`(${sql.raw(String(2 * EARTH_RADIUS_KM))}::float8 * asin(least(1, sqrt(
+  sin(radians(${places.lat} - ${givenLat}) / 2) ^ 2
+  + cos(radians(${givenLat})) * cos(radians(${places.lat}))
+  * sin(radians(${places.lng} - ${givenLng}) / 2) ^ 2
+))))`;
+
+const placeById = perDatabase((db: Queries) =>
+  db
+    .select(sizedColumns)
+    .from(places)
+    .where(eq(places.id, sql.placeholder("id")))
+    .prepare("place"),
+);
+
+export async function findPlace(db: Queries, id: string): Promise<SizedPlace | undefined> {
+  const [row] = await placeById(db).execute({ id });
   return row;
 }
 
-export async function insertPlace(db: Queries, place: PlaceRow): Promise<void> {
+export async function insertPlace(db: Queries, place: typeof places.$inferInsert): Promise<void> {
   await db.insert(places).values(place).onConflictDoNothing();
 }
 
-export function findNamedInCells(db: Queries, prefixes: string[]): Promise<PlaceRow[]> {
-  return db
-    .select(getTableColumns(places))
-    .from(places)
-    .innerJoin(
-      sql`unnest(${sql.param(prefixes)}::text[]) cell`,
-      sql`${places.geohash} >= cell and ${places.geohash} < cell || '~'`,
-    )
-    .where(sql`${places.kind} <> 'unnamed'`);
-}
+const reaches = (lng: string): SQL =>
+  sql`${places.reach} @> box(point(${given(lng, "float8")}, ${given("lat", "float8")}))`;
 
-export function findByNamePrefix(db: Queries, folded: string): Promise<PlaceRow[]> {
-  return db
-    .select(getTableColumns(places))
-    .from(placeNames)
-    .innerJoin(places, eq(places.id, placeNames.placeId))
-    .where(
-      sql`${placeNames.folded} >= ${folded} and ${placeNames.folded} < ${`${folded}\u{10FFFF}`}`,
-    )
-    .groupBy(places.id)
-    .orderBy(desc(places.population))
-    .limit(10);
+const placesReaching = perDatabase((db: Queries) =>
+  db
+    .select(sizedColumns)
+    .from(places)
+    .where(sql`${reaches("lng")} or ${reaches("wrappedLng")}`)
+    .prepare("places_reaching"),
+);
+
+/** The places that might name a position. Bounds that cross 180° hold it one turn further on. */
+export function findReaching(db: Queries, { lat, lng }: Position): Promise<SizedPlace[]> {
+  return placesReaching(db).execute({ lat, lng, wrappedLng: lng < 0 ? lng + 360 : lng - 360 });
 }

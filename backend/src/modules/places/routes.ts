@@ -1,9 +1,10 @@
 import { reversePlace, searchPlaces } from "@wayflag/contract/places";
 import type { Context } from "@/core/context";
 import type { Api } from "@/http/api";
-import { nameThePosition, searchByName } from "./service";
+import { searchByName } from "./search/service";
+import { nameThePosition } from "./service";
 
 export function placeRoutes(api: Api, { db }: Context): void {
   api.serve(reversePlace, (at) => nameThePosition(db, at));
-  api.serve(searchPlaces, ({ q }) => searchByName(db, q));
+  api.serve(searchPlaces, ({ q, ...near }) => searchByName(db, q, near));
 }

@@ -1,74 +1,57 @@
-import { iso1A2Code } from "@rapideditor/country-coder";
 import geohash from "ngeohash";
 import { Refusal } from "@wayflag/contract/errors";
-import {
-  distanceKm,
-  knownPosition,
-  position,
-  roundPosition,
-  type Position,
-} from "@wayflag/contract/geo";
-import { foldName } from "@wayflag/contract/place-dataset";
-import type { Place, PlaceChoice, PlaceLookup } from "@wayflag/contract/places";
+import { knownPosition, position, roundPosition, type Position } from "@wayflag/contract/geo";
+import { isSettlement } from "@wayflag/contract/place-dataset";
+import type { PlaceChoice, PlaceLookup } from "@wayflag/contract/places";
 import type { Queries } from "@/core/database";
-import { coverCircle } from "./geohash-cover";
-import {
-  findByNamePrefix,
-  findNamedInCells,
-  findPlace,
-  insertPlace,
-  type PlaceRow,
-} from "./repository";
+import { countryAt } from "./borders";
+import { rankNames } from "./naming";
+import { findPlace, findReaching, insertPlace, type SizedPlace } from "./repository";
 import { placeView } from "./views";
 
-const LONGEST_REACH_KM = 25;
-
-const countryAt = ({ lat, lng }: Position): string | null =>
-  iso1A2Code([lng, lat], { level: "territory" });
+const MOST_ALTERNATIVES = 3;
+/** Past this size, a sight's flag can stand far from where the photo was taken. */
+const VAST_KM = 50;
 
 /** Two decimals, about a kilometre, so that it points to no one's door. */
-function unnamedPlace(at: Position): PlaceRow {
+async function unnamedPlace(at: Position): Promise<SizedPlace> {
   const { lat, lng } = roundPosition(at, 2);
-  const id = `at:${lat}:${lng}`;
   return {
-    id,
-    sourceId: id,
+    id: `at:${lat}:${lng}`,
     kind: "unnamed",
     name: "Unnamed place",
     region: null,
-    countryCode: countryAt({ lat, lng }),
+    countryCode: await countryAt({ lat, lng }),
     lat,
     lng,
-    geohash: geohash.encode(lat, lng, 7),
-    population: 0,
     townId: null,
     townName: null,
+    population: 0,
+    radiusKm: 0,
   };
 }
 
-export async function nameThePosition(db: Queries, at: Position): Promise<PlaceLookup> {
-  const reachKm = ({ population }: PlaceRow): number =>
-    Math.min(LONGEST_REACH_KM, Math.max(10, Math.sqrt(population) / 100));
-  const remoteness = (town: PlaceRow): number =>
-    distanceKm(at, town) / Math.sqrt(Math.max(town.population, 500));
-  const prefer = (towns: PlaceRow[], test: (town: PlaceRow) => boolean): PlaceRow[] =>
-    towns.some(test) ? towns.filter(test) : towns;
-
-  const country = countryAt(at);
-  const inReach = (await findNamedInCells(db, coverCircle(at, LONGEST_REACH_KM))).filter(
-    (town) => distanceKm(at, town) <= reachKm(town),
-  );
-  const sameSide = prefer(inReach, (town) => town.countryCode === country);
-  const [best = unnamedPlace(at), ...others] = prefer(
-    sameSide,
-    (town) => town.kind === "town",
-  ).sort((a, b) => remoteness(a) - remoteness(b));
-  return { place: placeView(best), alternatives: others.slice(0, 3).map(placeView) };
+/** The named places that a position could be said to be at, best first. */
+export async function placesAt(db: Queries, at: Position): Promise<SizedPlace[]> {
+  const [around, country] = await Promise.all([findReaching(db, at), countryAt(at)]);
+  return rankNames(at, country, around);
 }
 
-export async function searchByName(db: Queries, typed: string): Promise<Place[]> {
-  const folded = foldName(typed);
-  return folded ? (await findByNamePrefix(db, folded)).map(placeView) : [];
+export async function nameThePosition(db: Queries, at: Position): Promise<PlaceLookup> {
+  const [best = await unnamedPlace(at), ...others] = await placesAt(db, at);
+  const alternatives = others.filter(({ name }) => name !== best.name).slice(0, MOST_ALTERNATIVES);
+  if (best.radiusKm > VAST_KM && !others.some(isSettlement))
+    alternatives.push(await unnamedPlace(at));
+  return { place: placeView(best), alternatives: alternatives.map(placeView) };
+}
+
+/** An unnamed place is worked out from its id, never read: its row would betray a private post. */
+export async function placeWithId(db: Queries, id: string): Promise<SizedPlace | undefined> {
+  if (!id.startsWith("at:")) return findPlace(db, id);
+  const [, lat, lng] = id.split(":").map(Number);
+  const { data: spot } = position.safeParse({ lat, lng });
+  const unnamed = spot && (await unnamedPlace(spot));
+  return unnamed?.id === id ? unnamed : undefined;
 }
 
 /** The id to store for a member's choice. An unnamed place gets its row here, not at lookup. */
@@ -79,13 +62,12 @@ export async function settlePlace(
   const at = placeAt && knownPosition(placeAt);
   const id = placeId ?? (at && (await nameThePosition(tx, at)).place.id);
   if (!id) return null;
-  if (await findPlace(tx, id)) return id;
 
-  const [, lat, lng] = id.split(":").map(Number);
-  const { data: spot } = position.safeParse({ lat, lng });
-  const unnamed = spot && unnamedPlace(spot);
-  if (unnamed?.id !== id)
-    throw new Refusal("unknown_place", "We don't know this place. Choose another.");
-  await insertPlace(tx, unnamed);
+  const place = await placeWithId(tx, id);
+  if (!place) throw new Refusal("unknown_place", "We don't know this place. Choose another.");
+  if (place.kind === "unnamed") {
+    const cell = geohash.encode(place.lat, place.lng, 7);
+    await insertPlace(tx, { ...place, sourceId: id, geohash: cell });
+  }
   return id;
 }

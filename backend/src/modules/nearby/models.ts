@@ -1,0 +1,24 @@
+import { integer, pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
+import { prefixText } from "@/core/columns";
+
+// Triggers on `posts` keep both tables (`tally_posts` in the migrations), so that no way of
+// changing a post, cascades included, can leave a count behind.
+
+/** How many public posts each place has. */
+export const placeTallies = pgTable("place_tallies", {
+  placeId: prefixText().primaryKey(),
+  publicPosts: integer().notNull(),
+});
+
+/** Each author's share, from which a count is corrected for one viewer. */
+export const authorTallies = pgTable(
+  "author_tallies",
+  {
+    authorId: uuid().notNull(),
+    placeId: prefixText().notNull(),
+    publicPosts: integer().notNull(),
+    /** Private, still processing or failed: only the author sees these. */
+    otherPosts: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.authorId, table.placeId] })],
+);

@@ -1,0 +1,21 @@
+import type { Position } from "@wayflag/contract/geo";
+
+/** Where country-coder differs from ISO 3166, which we and GeoNames follow. Keys are its own ids. */
+const ISO_COUNTRIES: Record<string, string> = {
+  Q7835: "UA", // Crimea
+  Q23681: "CY", // Northern Cyprus
+  Q116970: "CY", // The buffer zone there
+  EA: "ES", // Ceuta and Melilla
+  IC: "ES", // The Canaries
+};
+
+/** The outlines take 20 MB, so a server loads them when it first needs them. */
+let outlines: Promise<typeof import("@rapideditor/country-coder")> | undefined;
+
+/** Null at sea. A territory such as Hong Kong counts as a country of its own. */
+export async function countryAt({ lat, lng }: Position): Promise<string | null> {
+  const { feature, iso1A2Code } = await (outlines ??= import("@rapideditor/country-coder"));
+  const smallest = feature([lng, lat], { level: "subterritory" })?.properties.id ?? "";
+  const code = iso1A2Code([lng, lat], { level: "territory" });
+  return ISO_COUNTRIES[smallest] ?? ISO_COUNTRIES[code ?? ""] ?? code;
+}
