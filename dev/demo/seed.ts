@@ -5,6 +5,7 @@ import { paintedPosts } from "./painted-posts";
 import { postsFromFolder } from "./photo-folder";
 import { seedPosts } from "./posts";
 import { seedTravelogues } from "./travelogues";
+import { seedVideos } from "./videos";
 
 /** Fills the database through the real services, once. */
 export async function seedDemoContent(
@@ -17,7 +18,9 @@ export async function seedDemoContent(
 
   console.log("Making the demo content…");
   const cast = await gatherCast(context);
-  await seedPosts(context, cast, photosDir ? await postsFromFolder(photosDir) : paintedPosts());
+  const demos = photosDir ? await postsFromFolder(photosDir) : paintedPosts();
+  await seedPosts(context, cast, demos);
+  await seedVideos(context, cast, demos);
   await seedTravelogues(context, cast);
   await db.execute(sql`create table demo_seeded ()`);
 }

@@ -1,6 +1,7 @@
 import { Platform } from "react-native";
 import { canvas } from "@/canvas";
 import { mapRenderer } from "@/canvas/map";
+import { videoReader } from "@/features/drafts/usecases/store-video";
 import { captureReader } from "@/features/library/usecases/import-files";
 import { calendar } from "@/features/travelogues/components/picker/ChooseDatesButton";
 import { EXTRA_DECODERS } from "@/lib/device/pictures";
@@ -9,6 +10,7 @@ import type { OnDemand } from "@/lib/on-demand";
 const PARTS: OnDemand<unknown>[] = [
   // Everything that a browser fetches apart from the first load.
   captureReader,
+  videoReader,
   canvas,
   mapRenderer,
   calendar,

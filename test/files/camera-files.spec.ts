@@ -3,7 +3,8 @@ import { join } from "node:path";
 import sharp from "sharp";
 import { expect, test } from "../support/journey";
 import { download, metadataIn } from "../support/photos";
-import { button, composeWith, publishedPosts } from "../support/steps";
+import { button, chooseFiles, composeWith, openTab, publishedPosts, sheet } from "../support/steps";
+import { describeVideo, frameAt } from "../support/videos";
 
 const folder = process.env.CAMERA_FILES_DIR;
 const samples = folder ? JSON.parse(readFileSync(join(folder, "expected.json"), "utf8")) : [];
@@ -54,9 +55,33 @@ async function expectPhoto(item, sample) {
     check(await difference(copies[0], join(folder, sample.file))).toBeLessThan(10);
 }
 
-const photos = samples.filter((sample) => !sample.durationMs);
-for (let start = 0; start < photos.length; start += FILES_PER_JOURNEY) {
-  const batch = photos.slice(start, start + FILES_PER_JOURNEY);
+async function expectVideo(item, sample) {
+  const check = (value) => expect.soft(value, sample.file);
+  const bytes = await download(item.url);
+  const { width, height, seconds, ...rest } = await describeVideo(bytes);
+  const scale = Math.min(1, 1080 / Math.min(sample.width, sample.height));
+  check([width, height]).toEqual([sample.width * scale, sample.height * scale]);
+  check(seconds * 1000).toBeCloseTo(sample.durationMs, -2);
+  check(item.durationMs).toBeCloseTo(sample.durationMs, -2);
+  check(JSON.stringify(rest)).not.toMatch(/\blocation|creation_time|quicktime|android|rotation/);
+  const firstFrame = await frameAt(readFileSync(join(folder, sample.file)), 0);
+  for (const picture of [await frameAt(bytes, 0), await download(item.previewUrl)])
+    check(await difference(picture, firstFrame)).toBeLessThan(10);
+}
+
+const isTooShort = ({ durationMs }) => durationMs > 0 && durationMs < 1000;
+
+for (const { file } of samples.filter(isTooShort)) {
+  test(`${file} is refused as too short`, async ({ page, member: _ }) => {
+    await openTab(page, "Camera");
+    await chooseFiles(page, button(page, "Library"), [join(folder, file)]);
+    await expect(sheet(page)).toContainText("is too short");
+  });
+}
+
+const fit = samples.filter((sample) => !isTooShort(sample));
+for (let start = 0; start < fit.length; start += FILES_PER_JOURNEY) {
+  const batch = fit.slice(start, start + FILES_PER_JOURNEY);
   test(`${batch[0].file} and the ${batch.length - 1} after it`, async ({ page, member }) => {
     for (const [index, sample] of batch.entries()) {
       await composeWith(page, [join(folder, sample.file)]);
@@ -64,7 +89,7 @@ for (let start = 0; start < photos.length; start += FILES_PER_JOURNEY) {
       const [{ media, place }] = await publishedPosts(member, index + 1);
       expect.soft(place !== null, sample.file).toBe(sample.lat !== null);
       expectCapture(media[0], sample);
-      await expectPhoto(media[0], sample);
+      await (sample.durationMs ? expectVideo : expectPhoto)(media[0], sample);
     }
   });
 }

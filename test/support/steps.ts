@@ -37,11 +37,18 @@ export async function chooseFiles(page, control, files) {
   await chooser.setFiles(files);
 }
 
-/** From any tab to Compose, with these files from the library. */
-export async function composeWith(page, files) {
+/** From any tab to Edit, with these files from the library. */
+export async function editWith(page, files) {
   await openTab(page, "Camera");
-  await chooseFiles(page, button(page, "Pick from library"), files);
-  await expect(page.getByRole("heading", { name: "New post" })).toBeVisible({ timeout: 60_000 });
+  await chooseFiles(page, button(page, "Library"), files);
+  await expect(page.getByRole("heading", { name: /^Edit/ })).toBeVisible({ timeout: 60_000 });
+}
+
+/** The same, and on to Compose. */
+export async function composeWith(page, files) {
+  await editWith(page, files);
+  await button(page, "Next").click();
+  await expect(page.getByRole("heading", { name: "New post" })).toBeVisible();
 }
 
 export const postsOf = (member) => member.getAll(`/users/${member.id}/posts`);

@@ -29,11 +29,12 @@ export function Photo({
   }[size];
   // Without a source the blur stays, and getting it back makes the image load again.
   const waitsForConnection = failedUri === uri && !online;
+  const waitsForPoster = item.type === "video" && item.durationMs === null;
 
   return (
     <Image
       // A private file's URL changes every half hour; its picture doesn't.
-      source={waitsForConnection ? null : { uri, cacheKey: `${item.id}.${size}` }}
+      source={waitsForConnection || waitsForPoster ? null : { uri, cacheKey: `${item.id}.${size}` }}
       placeholder={item.thumbhash ? { thumbhash: item.thumbhash } : null}
       recyclingKey={item.id}
       contentFit={contentFit}

@@ -32,3 +32,9 @@ export function formatDistance(km: number): string {
   const rounded = Number(km.toPrecision(2));
   return rounded < 1 ? `${Math.round(rounded * 100) * 10} m` : `${formatCount(rounded)} km`;
 }
+
+/** "0:15", "12:03". */
+export function formatLength(ms: number): string {
+  const seconds = Math.round(ms / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+}

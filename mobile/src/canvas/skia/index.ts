@@ -1,1 +1,3 @@
 export * from "./map";
+export { bakeFilter, previewFilters } from "./filters";
+export { Zebra } from "./Zebra";

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import type { Paged } from "@/lib/cache/use-paged";
-import type { LibraryAccess, LibraryAsset, PhoneLibrary } from "./lib/types";
+import type { LibraryAccess, LibraryAsset, MediaKinds, PhoneLibrary } from "./lib/types";
 
 const PAGE_SIZE = 120;
 
@@ -21,12 +21,13 @@ export function useLibraryAccess(library: PhoneLibrary): LibraryAccess | undefin
 export function useLibraryAssets(
   library: PhoneLibrary,
   enabled: boolean,
+  kinds: MediaKinds = "photos",
 ): Paged<LibraryAsset, LibraryAsset[]> {
   const query = useInfiniteQuery({
     ...ON_DEVICE,
     enabled,
-    queryKey: ["library"],
-    queryFn: ({ pageParam }) => library.list(pageParam, PAGE_SIZE),
+    queryKey: ["library", kinds],
+    queryFn: ({ pageParam }) => library.list(pageParam, PAGE_SIZE, kinds),
     initialPageParam: 0,
     getNextPageParam: (page, _, offset) => (page.length === PAGE_SIZE ? offset + PAGE_SIZE : null),
   });

@@ -1,5 +1,5 @@
-import { Directory, File, Paths } from "expo-file-system";
-import type { FileStore } from "./types";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+import type { FileStore, OpenFile } from "./types";
 
 export function openFiles(name: string): FileStore {
   const fileOf = (key: string): File => new File(Paths.document, name, key);
@@ -19,6 +19,29 @@ export function openFiles(name: string): FileStore {
 
 export function readBytes(uri: string): Promise<ArrayBuffer> {
   return new File(uri).arrayBuffer();
+}
+
+export async function openFile(uri: string): Promise<OpenFile> {
+  const file = new File(uri);
+  return {
+    size: file.size,
+    async read(start, end) {
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = start;
+        return handle.readBytes(end - start);
+      } finally {
+        handle.close();
+      }
+    },
+  };
+}
+
+export function writeTemporary(name: string, bytes: Uint8Array): string {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(bytes);
+  return file.uri;
 }
 
 /** Frees a file that the app made for a moment, such as a resized copy. */

@@ -1,5 +1,5 @@
 import { createStore, del, get, set } from "idb-keyval";
-import type { FileStore } from "./types";
+import type { FileStore, OpenFile } from "./types";
 
 export function openFiles(name: string): FileStore {
   const store = createStore(`wayflag.${name}`, "files");
@@ -37,6 +37,18 @@ export function openFiles(name: string): FileStore {
 
 export async function readBytes(uri: string): Promise<ArrayBuffer> {
   return (await fetch(uri)).arrayBuffer();
+}
+
+export async function openFile(uri: string): Promise<OpenFile> {
+  const blob = await (await fetch(uri)).blob();
+  return {
+    size: blob.size,
+    read: async (start, end) => new Uint8Array(await blob.slice(start, end).arrayBuffer()),
+  };
+}
+
+export function writeTemporary(name: string, bytes: Uint8Array): string {
+  return URL.createObjectURL(new File([bytes.slice()], name));
 }
 
 export function releaseTemporary(uri: string): void {

@@ -11,7 +11,11 @@ export const EXTRA_DECODERS: OnDemand<unknown>[] = [];
 const MAY_BE_TRANSPARENT = /\.(png|webp|gif|avif)$/i;
 
 /** Writes an upright temporary copy with no metadata and no side over `longestSide`. */
-export async function scalePicture(uri: string, longestSide: number): Promise<ScaledPicture> {
+export async function scalePicture(
+  uri: string,
+  longestSide: number,
+  quality: number = LIMITS.photoQuality,
+): Promise<ScaledPicture> {
   const context = ImageManipulator.manipulate(uri);
   try {
     const whole = await context.renderAsync();
@@ -19,7 +23,7 @@ export async function scalePicture(uri: string, longestSide: number): Promise<Sc
     const scaled = await context.resize(fitWithin(original, longestSide)).renderAsync();
     const saved = await scaled.saveAsync({
       format: MAY_BE_TRANSPARENT.test(uri) ? SaveFormat.PNG : SaveFormat.JPEG,
-      compress: LIMITS.photoQuality,
+      compress: quality,
     });
     whole.release();
     scaled.release();

@@ -16,7 +16,11 @@ async function decode(blob: Blob): Promise<ImageBitmap> {
   }
 }
 
-export async function scalePicture(uri: string, longestSide: number): Promise<ScaledPicture> {
+export async function scalePicture(
+  uri: string,
+  longestSide: number,
+  quality: number = LIMITS.photoQuality,
+): Promise<ScaledPicture> {
   const bitmap = await decode(await (await fetch(uri)).blob());
   const original = { width: bitmap.width, height: bitmap.height };
   const { width, height } = fitWithin(original, longestSide);
@@ -29,6 +33,6 @@ export async function scalePicture(uri: string, longestSide: number): Promise<Sc
   pen.imageSmoothingQuality = "high";
   pen.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
-  const jpeg = await canvas.convertToBlob({ type: "image/jpeg", quality: LIMITS.photoQuality });
+  const jpeg = await canvas.convertToBlob({ type: "image/jpeg", quality });
   return { uri: URL.createObjectURL(jpeg), original };
 }

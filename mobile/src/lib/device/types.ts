@@ -33,6 +33,12 @@ export interface FileStore {
   remove(key: string): Promise<void>;
 }
 
+/** A file that may be too large to read whole. */
+export interface OpenFile {
+  size: number;
+  read: (start: number, end: number) => Promise<Uint8Array>;
+}
+
 export interface FileTransfer {
   uri: string;
   url: string;

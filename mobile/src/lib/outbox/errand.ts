@@ -34,7 +34,7 @@ export function errand<Payload>(definition: Errand<Payload>): Errand<Payload> {
 }
 
 export type Progress =
-  | { stage: "preparing" | "finishing" }
+  | { stage: "locating" | "preparing" | "finishing" | "processing" }
   | { stage: "uploading"; file: number; files: number; sentBytes: number; totalBytes: number };
 
 export interface Attempt {

@@ -82,7 +82,7 @@ function ComposeForm({ draft }: { draft: Draft }): ReactNode {
       <OfflineBanner message="This will go out by itself later." />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
         <ItemStrip
-          items={draft.items}
+          draft={draft}
           importing={library.importing}
           onAdd={library.pick}
           onChange={(reorder) => change(({ items }) => ({ items: reorder(items) }))}

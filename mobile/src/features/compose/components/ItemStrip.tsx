@@ -1,8 +1,11 @@
+import { router } from "expo-router";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import Plus from "lucide-react-native/icons/plus";
+import Scissors from "lucide-react-native/icons/scissors";
 import Star from "lucide-react-native/icons/star";
 import Trash from "lucide-react-native/icons/trash";
+import WandSparkles from "lucide-react-native/icons/wand-sparkles";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
@@ -11,9 +14,10 @@ import { Glyph } from "@/components/Glyph";
 import { PhotoTag } from "@/components/PhotoTag";
 import { Tap } from "@/components/Tap";
 import { Text } from "@/components/Text";
+import { VideoTag } from "@/components/VideoTag";
 import { CONTROL_RADIUS, GUTTER } from "@/constants/theme";
 import { DraftPicture } from "@/features/drafts/components/DraftPicture";
-import type { DraftItem } from "@/features/drafts/lib/draft";
+import { playLengthOf, type Draft, type DraftItem } from "@/features/drafts/lib/draft";
 import { offerChoices } from "@/lib/ask";
 import { useColumnWidth } from "@/lib/layout";
 import { themed, useColors } from "@/lib/theme";
@@ -21,13 +25,14 @@ import { themed, useColors } from "@/lib/theme";
 const GAP = 8;
 
 interface Props {
-  items: DraftItem[];
+  draft: Draft;
   importing: boolean;
   onAdd: () => void;
   onChange: (change: (items: DraftItem[]) => DraftItem[]) => void;
 }
 
-export function ItemStrip({ items, importing, onAdd, onChange }: Props): ReactNode {
+export function ItemStrip({ draft, importing, onAdd, onChange }: Props): ReactNode {
+  const { items } = draft;
   const styles = useStyles();
   const colors = useColors();
   const room = useColumnWidth() - 2 * GUTTER + GAP;
@@ -41,7 +46,10 @@ export function ItemStrip({ items, importing, onAdd, onChange }: Props): ReactNo
     onChange((all) => [...without(all, item).slice(0, to), item, ...without(all, item).slice(to)]);
 
   function offerOptions(item: DraftItem, index: number): void {
+    const edit = (): void => router.push(`/drafts/${draft.id}/edit?item=${item.id}`);
     offerChoices({ title: `Item ${index + 1} of ${items.length}` }, [
+      item.type === "photo" && { label: "Choose a filter", icon: WandSparkles, run: edit },
+      item.type === "video" && { label: "Trim", icon: Scissors, run: edit },
       index > 1 && { label: "Make it the cover", icon: Star, run: () => move(item, 0) },
       index > 0 && { label: "Move earlier", icon: ArrowLeft, run: () => move(item, index - 1) },
       index < items.length - 1 && {
@@ -63,6 +71,7 @@ export function ItemStrip({ items, importing, onAdd, onChange }: Props): ReactNo
             style={styles.item}
           >
             <DraftPicture item={item} />
+            <VideoTag lengthMs={playLengthOf(item)} style={styles.length} />
           </Tap>
           <Tap
             aria-label={`Remove item ${index + 1}`}
@@ -101,6 +110,7 @@ const useStyles = themed((colors) =>
       overflow: "hidden",
       backgroundColor: colors.card,
     },
+    length: { left: 4, bottom: 4 },
     remove: {
       position: "absolute",
       top: -4,

@@ -1,10 +1,10 @@
 import MapPin from "lucide-react-native/icons/map-pin";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Place } from "@wayflag/contract/places";
 import { Chip } from "@/components/Chip";
 import { Row, ROW_INSET } from "@/components/Rows";
-import { capturePosition, type Draft } from "@/features/drafts/lib/draft";
+import { capturePosition, fixAwaitedUntil, type Draft } from "@/features/drafts/lib/draft";
 import { PlaceSearchSheet } from "@/features/places/components/PlaceSearch";
 import { whereabouts } from "@/features/places/lib/describe";
 import { usePlaceAt } from "@/features/places/queries";
@@ -14,9 +14,21 @@ interface Props {
   onChange: (place: Draft["place"]) => void;
 }
 
+function useIsBefore(timeMs: number): boolean {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    if (timeMs <= now) return;
+    const timer = setTimeout(() => setNow(timeMs), timeMs - Date.now());
+    return () => clearTimeout(timer);
+  }, [timeMs, now]);
+  return now < timeMs;
+}
+
 export function PlaceField({ draft, onChange }: Props): ReactNode {
   const [searching, setSearching] = useState(false);
   const position = capturePosition(draft);
+  const awaitsFix = useIsBefore(fixAwaitedUntil(draft));
+  const shot = draft.items.every(({ type }) => type === "video") ? "video" : "photo";
   const lookup = usePlaceAt(position);
   const suggested = lookup.data ? [lookup.data.place, ...lookup.data.alternatives] : [];
   const chosen = draft.place.by === "member" ? draft.place : null;
@@ -27,15 +39,16 @@ export function PlaceField({ draft, onChange }: Props): ReactNode {
     if (shown)
       return {
         title: shown.name,
-        detail: [whereabouts(shown), !chosen && "from your photo"].filter(Boolean).join(" · "),
+        detail: [whereabouts(shown), !chosen && `from your ${shot}`].filter(Boolean).join(" · "),
       };
     if (chosen) return { title: "No place", detail: "This post won't put a flag on your map" };
+    if (awaitsFix) return { title: "Finding the place…", detail: "Waiting for your location" };
     if (!position)
       return { title: "Choose a place", detail: "This has no location. Where was it taken?" };
-    if (lookup.isFetching) return { title: "Finding the place…", detail: "From your photo" };
+    if (lookup.isFetching) return { title: "Finding the place…", detail: `From your ${shot}` };
     return {
       title: "The place will be named later",
-      detail: "From your photo, when the post goes out",
+      detail: `From your ${shot}, when the post goes out`,
     };
   }
 
@@ -48,7 +61,7 @@ export function PlaceField({ draft, onChange }: Props): ReactNode {
     chosen && position && !lookup.data && (
       <Chip
         key="position"
-        label="Use the photo's place"
+        label={`Use the ${shot}'s place`}
         onCard
         onPress={() => onChange({ by: "position" })}
       />

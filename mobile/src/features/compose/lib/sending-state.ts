@@ -6,6 +6,13 @@ export interface SendingState {
   share?: number;
 }
 
+const STAGES = {
+  locating: { words: "Finding the place…" },
+  preparing: { words: "Preparing…" },
+  finishing: { words: "Publishing…", share: 1 },
+  processing: { words: "Processing video…", share: 1 },
+};
+
 function describeProgress(progress: Progress): SendingState {
   if (progress.stage === "uploading") {
     const share = progress.sentBytes / progress.totalBytes;
@@ -14,9 +21,7 @@ function describeProgress(progress: Progress): SendingState {
       share,
     };
   }
-  return progress.stage === "preparing"
-    ? { words: "Preparing…" }
-    : { words: "Publishing…", share: 1 };
+  return STAGES[progress.stage];
 }
 
 /** How far a draft in the outbox has come. */

@@ -1,17 +1,20 @@
 import { z } from "zod";
 import { position, type Position } from "@wayflag/contract/geo";
+import { LIMITS } from "@wayflag/contract/limits";
 import { mediaItem } from "@wayflag/contract/media";
 import { place, type PlaceChoice } from "@wayflag/contract/places";
 import { visibility } from "@wayflag/contract/posts";
 import type { CollectionKind } from "@/lib/collection";
 
-const onDevice = z.object({
-  id: z.string(),
-  width: z.number(),
-  height: z.number(),
+const capture = z.object({
   takenAt: z.string(),
   position: position.nullable(),
+  /** For a shot of our camera that had no fix yet: the time until which one may still come. */
+  awaitsFixUntil: z.number().optional(),
 });
+export type Capture = z.infer<typeof capture>;
+
+const onDevice = capture.extend({ id: z.string(), width: z.number(), height: z.number() });
 
 export const devicePhoto = onDevice.extend({
   type: z.literal("photo"),
@@ -23,10 +26,23 @@ export const devicePhoto = onDevice.extend({
 });
 export type DevicePhoto = z.infer<typeof devicePhoto>;
 
+const segment = z.object({ fileKey: z.string(), lengthMs: z.number() });
+export type Segment = z.infer<typeof segment>;
+
+const deviceVideo = onDevice.extend({
+  type: z.literal("video"),
+  /** A clip from the library is one segment. */
+  segments: z.array(segment),
+  trim: z.object({ startMs: z.number(), endMs: z.number() }),
+  /** True if our camera made it, and so may add to it. */
+  recorded: z.boolean(),
+});
+export type DeviceVideo = z.infer<typeof deviceVideo>;
+
 /** An item that is on the server already. */
 export const postedItem = z.object({ type: z.literal("posted"), id: z.string(), media: mediaItem });
 
-const draftItem = z.discriminatedUnion("type", [devicePhoto, postedItem]);
+const draftItem = z.discriminatedUnion("type", [devicePhoto, deviceVideo, postedItem]);
 export type DraftItem = z.infer<typeof draftItem>;
 
 const draftPlace = z.discriminatedUnion("by", [
@@ -54,6 +70,8 @@ export type Draft = z.infer<typeof draft>;
 
 export const DRAFTS: CollectionKind<Draft> = { name: "drafts", schema: draft };
 
+export const POST_FULL = `A post takes at most ${LIMITS.postItems} photos and videos.`;
+
 export function isEdit({ baseVersion }: Draft): boolean {
   return baseVersion !== null;
 }
@@ -66,6 +84,15 @@ export function capturePosition({ items }: Draft): Position | undefined {
   return items.flatMap((item) => (item.type === "posted" ? [] : (item.position ?? [])))[0];
 }
 
+/** Until when a late fix could still decide the draft's place. It is 0 if none could. */
+export function fixAwaitedUntil(given: Draft): number {
+  if (given.place.by === "member" || capturePosition(given)) return 0;
+  const times = given.items.map((item) =>
+    item.type === "posted" ? 0 : (item.awaitsFixUntil ?? 0),
+  );
+  return Math.max(0, ...times);
+}
+
 export function placeChoiceOf(given: Draft): PlaceChoice {
   return given.place.by === "member"
     ? { placeId: given.place.place?.id ?? null }
@@ -74,5 +101,12 @@ export function placeChoiceOf(given: Draft): PlaceChoice {
 
 /** The keys of the files that an item's uploads are made from. */
 export function sourceKeysOf(item: DraftItem): string[] {
+  if (item.type === "video") return item.segments.map(({ fileKey }) => fileKey);
   return item.type === "photo" ? [item.fileKey] : [];
+}
+
+/** In milliseconds. Null for a photo. */
+export function playLengthOf(item: DraftItem): number | null {
+  if (item.type === "posted") return item.media.durationMs;
+  return item.type === "video" ? item.trim.endMs - item.trim.startMs : null;
 }

@@ -1,8 +1,9 @@
 import type { Post } from "@wayflag/contract/posts";
 import { newId } from "@/lib/ids";
+import type { Entry } from "@/lib/outbox/errand";
 import type { MemberSpace } from "@/lib/space/member-space";
 import { removePost, sendDraft } from "../errands";
-import { DRAFTS, holdsWork, type Draft, type DraftItem } from "../lib/draft";
+import { DRAFTS, holdsWork, isEdit, type Draft, type DraftItem } from "../lib/draft";
 import { removeItemFiles } from "./item-files";
 
 export async function startDraft(space: MemberSpace, items: DraftItem[]): Promise<Draft> {
@@ -50,13 +51,23 @@ export function submitDraft(space: MemberSpace, draft: Draft): Promise<void> {
   return space.outbox.add(sendDraft, { draft, editId: newId() });
 }
 
+export function queuedDraft(space: MemberSpace, id: string): Entry | undefined {
+  return space.outbox.queued(sendDraft).find(({ subject }) => subject === id);
+}
+
 /** Takes a draft back from the outbox, so that it can be changed or discarded. */
 export async function recallDraft(space: MemberSpace, id: string): Promise<void> {
-  const entry = space.outbox.queued(sendDraft).find(({ subject }) => subject === id);
+  const entry = queuedDraft(space, id);
   if (entry) await space.outbox.withdraw(entry.id);
 
   const drafts = space.collection(DRAFTS);
   const draft = drafts.get(id);
+  if (entry && draft && isEdit(draft)) {
+    // The server may be cutting these already, and would keep the old trim for a known id.
+    await drafts.update(id, ({ items }) => ({
+      items: items.map((item) => (item.type === "video" ? { ...item, id: newId() } : item)),
+    }));
+  }
   if (!draft?.mayBeOnServer) return;
   // The server answers a known id with the old post, so that one is deleted and this starts afresh.
   await drafts.update(id, ({ items }) => ({
@@ -67,7 +78,7 @@ export async function recallDraft(space: MemberSpace, id: string): Promise<void>
   await space.outbox.add(removePost, { postId: draft.postId });
 }
 
-/** Saves a change, and removes the files of any item that it drops. */
+/** Saves a change, and removes the files of any item or segment that it drops. */
 export async function changeDraft(
   space: MemberSpace,
   id: string,
@@ -78,10 +89,18 @@ export async function changeDraft(
   if (!before) return;
   const after = { ...before, ...change(before), changedAt: space.clock.now() };
   await drafts.put(after);
-  await removeItemFiles(
-    space,
-    before.items.filter((item) => !after.items.some((kept) => kept.id === item.id)),
-  );
+  await removeItemFiles(space, before.items, after.items);
+}
+
+/** The same for its items alone. A draft that is left with nothing in it is forgotten. */
+export async function changeItems(
+  space: MemberSpace,
+  id: string,
+  change: (items: DraftItem[]) => DraftItem[],
+): Promise<void> {
+  await changeDraft(space, id, ({ items }) => ({ items: change(items) }));
+  const draft = space.collection(DRAFTS).get(id);
+  if (draft && !holdsWork(draft)) await forgetDraft(space, draft);
 }
 
 /** The record goes first, so that no draft ever points to a missing file. */

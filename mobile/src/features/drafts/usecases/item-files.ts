@@ -17,12 +17,17 @@ export type Parcel = z.infer<typeof parcel>;
 /** Files that are ready to go up, or have gone. */
 export const PARCELS = { name: "parcels", schema: parcel };
 
-/** Removes all that the device keeps for these items. */
-export async function removeItemFiles(space: MemberSpace, items: DraftItem[]): Promise<void> {
+/** Removes all that the device keeps for these items, but for what `kept` still uses. */
+export async function removeItemFiles(
+  space: MemberSpace,
+  items: DraftItem[],
+  kept: DraftItem[] = [],
+): Promise<void> {
+  const keptKeys = new Set(kept.flatMap(sourceKeysOf));
   const parcels = space.collection(PARCELS);
   for (const item of items) {
-    if (item.type !== "posted") await space.files.remove(item.previewKey);
-    for (const sourceKey of sourceKeysOf(item)) {
+    for (const sourceKey of sourceKeysOf(item).filter((key) => !keptKeys.has(key))) {
+      if (item.type === "photo") await space.files.remove(item.previewKey);
       const packed = await parcels.readStored(sourceKey);
       if (packed) await space.files.remove(packed.fileKey);
       await space.files.remove(sourceKey);

@@ -2,12 +2,12 @@ import { releaseTemporary } from "@/lib/device/files";
 import type { ScaledPicture } from "@/lib/device/types";
 import { newId } from "@/lib/ids";
 import type { MemberSpace } from "@/lib/space/member-space";
-import type { DevicePhoto } from "../lib/draft";
+import type { Capture, DevicePhoto } from "../lib/draft";
 
 /** Sharp enough to fill a phone's screen in the editor. */
 export const PREVIEW_SIDE = 1280;
 
-interface NewPhoto extends Pick<DevicePhoto, "takenAt" | "position"> {
+interface NewPhoto extends Capture {
   uri: string;
   extension: string;
   preview: ScaledPicture;

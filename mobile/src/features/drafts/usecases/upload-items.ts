@@ -76,16 +76,18 @@ async function uploadFiles(shipment: Shipment): Promise<Map<string, string>> {
   return storageKeys;
 }
 
-function describeItem(item: DraftItem, [storageKey = ""]: string[]): NewOrKeptItem {
+function describeItem(item: DraftItem, storageKeys: string[]): NewOrKeptItem {
   if (item.type === "posted") return { id: item.id };
-  return {
-    id: item.id,
-    type: "photo",
-    takenAt: item.takenAt,
-    ...item.position,
-    storageKey,
-    filterId: item.filterId,
-  };
+  const captured = { id: item.id, takenAt: item.takenAt, ...item.position };
+  if (item.type === "photo")
+    return {
+      ...captured,
+      type: "photo",
+      storageKey: storageKeys[0] ?? "",
+      filterId: item.filterId,
+    };
+  const { startMs: trimStartMs, endMs: trimEndMs } = item.trim;
+  return { ...captured, type: "video", segmentKeys: storageKeys, trimStartMs, trimEndMs };
 }
 
 /** Uploads what isn't up yet, then calls `send` with the items as the API takes them. */

@@ -13,6 +13,7 @@ import { Screen } from "@/components/Screen";
 import { Tap } from "@/components/Tap";
 import { TickMark } from "@/components/TickMark";
 import { TopBar } from "@/components/TopBar";
+import { VideoTag } from "@/components/VideoTag";
 import { GRID_GAP, GUTTER } from "@/constants/theme";
 import { openSystemPicker } from "../device/system-picker";
 import type { LibraryAsset, PhoneLibrary } from "../lib/types";
@@ -22,14 +23,15 @@ import type { PickRequest } from "../usecases/pick-files";
 export function LibraryPicker({
   library,
   limit,
+  kinds,
   onDone,
 }: PickRequest & { library: PhoneLibrary }): ReactNode {
   const access = useLibraryAccess(library);
-  const assets = useLibraryAssets(library, access === "all" || access === "limited");
+  const assets = useLibraryAssets(library, access === "all" || access === "limited", kinds);
   const [chosen, setChosen] = useState<LibraryAsset[]>([]);
 
   const systemPicker = useMutation({
-    mutationFn: () => openSystemPicker(limit),
+    mutationFn: () => openSystemPicker(limit, kinds),
     onSuccess: (files) => onDone(files),
   });
   const opening = useMutation({
@@ -52,7 +54,7 @@ export function LibraryPicker({
       <Tap
         role="checkbox"
         aria-checked={order > 0}
-        aria-label={`Taken ${format(asset.takenAtMs, "d MMMM yyyy, HH:mm")}`}
+        aria-label={`${asset.durationMs === null ? "Taken" : "Video taken"} ${format(asset.takenAtMs, "d MMMM yyyy, HH:mm")}`}
         disabled={!order && chosen.length >= limit}
         onPress={() =>
           setChosen(order ? chosen.filter(({ id }) => id !== asset.id) : [...chosen, asset])
@@ -60,6 +62,7 @@ export function LibraryPicker({
         style={styles.cell}
       >
         <Image source={asset.id} recyclingKey={asset.id} style={styles.picture} />
+        <VideoTag lengthMs={asset.durationMs} style={styles.length} />
         <TickMark ticked={order > 0} order={order} />
       </Tap>
     );
@@ -97,7 +100,7 @@ export function LibraryPicker({
           title="Wayflag can't see your library"
           message="You can still choose photos one time. Allow access in Settings to browse by date and have places filled in."
         >
-          <Button label="Choose photos" onPress={() => systemPicker.mutate()} />
+          <Button label={`Choose ${kinds}`} onPress={() => systemPicker.mutate()} />
           <Button
             label="Open Settings"
             look="quiet"
@@ -127,5 +130,6 @@ export function LibraryPicker({
 const styles = StyleSheet.create({
   cell: { aspectRatio: 1, padding: GRID_GAP / 2 },
   picture: { flex: 1 },
+  length: { left: 6, bottom: 6 },
   error: { padding: GUTTER },
 });

@@ -31,17 +31,21 @@ export const phoneLibrary: PhoneLibrary | null = {
 
   widenAccess: () => presentPermissionsPicker(),
 
-  async list(offset, count) {
+  async list(offset, count, kinds = "photos") {
     const assets = await new Query()
-      .within(AssetField.MEDIA_TYPE, [MediaType.IMAGE])
+      .within(
+        AssetField.MEDIA_TYPE,
+        kinds === "photos" ? [MediaType.IMAGE] : [MediaType.IMAGE, MediaType.VIDEO],
+      )
       .orderBy({ key: AssetField.CREATION_TIME, ascending: false })
       .offset(offset)
       .limit(count)
       .exeForMetadata();
-    return assets.map(({ id, filename, creationTime, modificationTime }) => ({
+    return assets.map(({ id, filename, mediaType, duration, creationTime, modificationTime }) => ({
       id,
-      name: filename ?? "A photo",
+      name: filename ?? "A file",
       takenAtMs: creationTime || modificationTime || Date.now(),
+      durationMs: mediaType === MediaType.VIDEO ? (duration ?? 0) : null,
     }));
   },
 

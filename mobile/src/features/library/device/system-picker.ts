@@ -4,7 +4,7 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
 } from "expo-image-picker";
 import { knownPosition } from "@wayflag/contract/geo";
-import type { PickedFile } from "../lib/types";
+import type { MediaKinds, PickedFile } from "../lib/types";
 
 /** iOS gives degrees unsigned, with the hemisphere apart. */
 function signed(degrees: unknown, hemisphere: unknown): number {
@@ -12,9 +12,9 @@ function signed(degrees: unknown, hemisphere: unknown): number {
 }
 
 /** The system's own picker, which needs no permission. */
-export async function openSystemPicker(limit: number): Promise<PickedFile[]> {
+export async function openSystemPicker(limit: number, kinds: MediaKinds): Promise<PickedFile[]> {
   const { assets } = await launchImageLibraryAsync({
-    mediaTypes: ["images"],
+    mediaTypes: kinds === "photos" ? ["images"] : ["images", "videos"],
     allowsMultipleSelection: limit > 1,
     selectionLimit: Number.isFinite(limit) ? limit : 0,
     orderedSelection: true,

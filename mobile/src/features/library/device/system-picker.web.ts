@@ -1,10 +1,13 @@
-import type { PickedFile } from "../lib/types";
+import type { MediaKinds, PickedFile } from "../lib/types";
+
+const PHOTOS = "image/*,.heic,.heif";
+const VIDEOS = "video/mp4,video/quicktime,video/webm";
 
 /** Not expo-image-picker: in a browser it drops the whole selection over one file of an unknown type. */
-export async function openSystemPicker(limit: number): Promise<PickedFile[]> {
+export async function openSystemPicker(limit: number, kinds: MediaKinds): Promise<PickedFile[]> {
   const input = Object.assign(document.createElement("input"), {
     type: "file",
-    accept: "image/*,.heic,.heif",
+    accept: kinds === "photos" ? PHOTOS : `${PHOTOS},${VIDEOS}`,
     multiple: limit > 1,
     hidden: true,
   });

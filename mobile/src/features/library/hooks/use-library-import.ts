@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { LIMITS } from "@wayflag/contract/limits";
-import type { DraftItem } from "@/features/drafts/lib/draft";
+import { totalMs } from "@wayflag/contract/video";
+import { POST_FULL, type DraftItem } from "@/features/drafts/lib/draft";
 import { tell } from "@/lib/ask";
 import { useMember } from "@/lib/space/hooks";
-import { toastFailure } from "@/lib/toast";
+import { showToast, toastFailure } from "@/lib/toast";
 import { counted } from "@/lib/wording";
 import type { Problem } from "../lib/types";
 import { importForPost } from "../usecases/import-files";
@@ -30,11 +31,15 @@ export function useLibraryImport(
   const [importing, setImporting] = useState(false);
 
   async function pickAndImport(): Promise<void> {
-    const files = await pickFiles(LIMITS.postItems - existing.length);
+    const room = LIMITS.postItems - existing.length;
+    if (room <= 0) return showToast(POST_FULL);
+    const files = await pickFiles(room, "photos and videos");
     if (files.length === 0) return;
     setImporting(true);
     const { good, problems } = await importForPost(space, files, existing);
     if (good.length > 0) await onImported(good);
+    if (good.some((item) => item.type === "video" && totalMs(item.segments) > LIMITS.videoMs))
+      showToast(`Only ${LIMITS.videoMs / 1000} s of a video fit. Trim it to choose which.`);
     reportProblems(problems);
   }
 

@@ -19,7 +19,7 @@ function tagsOf(bytes: ArrayBuffer | Uint8Array): ExpandedTags {
 }
 
 /** Null for the blanks and zeros that a camera with no clock writes. */
-function wallClockOf(text = ""): number | null {
+export function wallClockOf(text = ""): number | null {
   const [, year, month, day, hourAndMinute = "12:00", second = ":00"] =
     /^(1[89]\d\d|2\d{3})[:/-](\d\d)[:/-](\d\d)(?:[ T](\d\d:\d\d)(:\d\d)?)?/.exec(text) ?? [];
   const time = Date.parse(`${year}-${month}-${day}T${hourAndMinute}${second}Z`);

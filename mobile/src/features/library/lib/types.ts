@@ -16,7 +16,11 @@ export interface LibraryAsset {
   id: string;
   name: string;
   takenAtMs: number;
+  /** Null for a photo. */
+  durationMs: number | null;
 }
+
+export type MediaKinds = "photos" | "photos and videos";
 
 export type LibraryAccess = "all" | "limited" | "none";
 
@@ -24,8 +28,8 @@ export interface PhoneLibrary {
   requestAccess(): Promise<LibraryAccess>;
   /** With limited access, lets the member choose more of their library for Wayflag. */
   widenAccess(): Promise<void>;
-  /** Newest capture first. */
-  list(offset: number, count: number): Promise<LibraryAsset[]>;
+  /** Newest capture first. Photos only, unless `kinds` says otherwise. */
+  list(offset: number, count: number, kinds?: MediaKinds): Promise<LibraryAsset[]>;
   positionOf(asset: LibraryAsset): Promise<Position | null>;
   open(asset: LibraryAsset): Promise<PickedFile>;
   /** Gives a function that stops watching. */

@@ -1,12 +1,18 @@
+import { pictureFormatOf } from "@wayflag/contract/file-format";
 import type { Position } from "@wayflag/contract/geo";
 import { FILE_BYTES_LIMIT, LIMITS } from "@wayflag/contract/limits";
-import type { DevicePhoto, DraftItem } from "@/features/drafts/lib/draft";
+import {
+  POST_FULL,
+  type DevicePhoto,
+  type DeviceVideo,
+  type DraftItem,
+} from "@/features/drafts/lib/draft";
 import { PREVIEW_SIDE, storePhoto } from "@/features/drafts/usecases/store-photo";
+import { openClip, storeVideo, type Clip } from "@/features/drafts/usecases/store-video";
 import { NoAnswer } from "@/lib/api/failures";
 import { readBytes } from "@/lib/device/files";
 import { scalePicture } from "@/lib/device/pictures";
 import { onDemand } from "@/lib/on-demand";
-import { pictureFormatOf } from "@wayflag/contract/file-format";
 import type { MemberSpace } from "@/lib/space/member-space";
 import type { PickedFile, Problem } from "../lib/types";
 
@@ -16,6 +22,8 @@ export interface DatedFile {
   file: PickedFile;
   takenAt: string;
   position: Position | null;
+  /** Set for a video. */
+  clip?: Clip | null;
 }
 
 export interface Sorted<Good> {
@@ -25,6 +33,16 @@ export interface Sorted<Good> {
 
 /** Its message follows the file's name, as in "a.jpg is empty." */
 class Unusable extends Error {}
+
+function unreadable(error: unknown): never {
+  throw new Unusable(
+    error instanceof NoAnswer ? "needs a connection to be opened." : "is damaged or cut short.",
+  );
+}
+
+function unsaved(): never {
+  throw new Unusable("can't be saved. This device may be out of space.");
+}
 
 /** One file at a time, since a decoded photo is large. A bad one costs only itself. */
 async function sortOut<Given extends { file: PickedFile }, Good>(
@@ -50,15 +68,18 @@ export async function dateFiles(
   files: PickedFile[],
   neighbours: string[] = [],
 ): Promise<Sorted<DatedFile>> {
-  const { readPhotoCapture, settleCaptureTimes } = await captureReader.load();
+  const { readPhotoCapture, readVideoCapture, settleCaptureTimes } = await captureReader.load();
   const { good, problems } = await sortOut(
     files.map((file) => ({ file })),
     async ({ file }) => {
       if (file.sizeBytes === 0) throw new Unusable("is empty.");
       if (file.sizeBytes > FILE_BYTES_LIMIT)
         throw new Unusable(`is larger than ${LIMITS.fileMegabytes} MB.`);
-      const capture = readPhotoCapture(await readBytes(file.uri), file.fileTimeMs);
-      return { ...capture, position: file.libraryPosition ?? capture.position, file };
+      const clip = await openClip(file.uri).catch(unreadable);
+      const capture = clip
+        ? readVideoCapture(clip, file.fileTimeMs)
+        : readPhotoCapture(await readBytes(file.uri), file.fileTimeMs);
+      return { ...capture, position: file.libraryPosition ?? capture.position, file, clip };
     },
   );
   return { good: settleCaptureTimes(good, neighbours), problems };
@@ -70,28 +91,28 @@ async function importPhoto(
 ): Promise<DevicePhoto> {
   const extension = pictureFormatOf(await readBytes(file.uri));
   if (!extension)
-    throw new Unusable("isn't a picture. Wayflag takes JPEG, HEIC, PNG, WebP, AVIF and GIF.");
-  const preview = await scalePicture(file.uri, PREVIEW_SIDE).catch((error: unknown) => {
     throw new Unusable(
-      error instanceof NoAnswer ? "needs a connection to be opened." : "is damaged or cut short.",
+      "isn't a picture. Wayflag takes JPEG, HEIC, PNG, WebP, AVIF and GIF, and in posts also MP4, MOV and WebM.",
     );
-  });
-  return storePhoto(space, { uri: file.uri, extension, preview, takenAt, position }).catch(() => {
-    throw new Unusable("can't be saved. This device may be out of space.");
-  });
+  const preview = await scalePicture(file.uri, PREVIEW_SIDE).catch(unreadable);
+  return storePhoto(space, { uri: file.uri, extension, preview, takenAt, position }).catch(unsaved);
 }
 
-/** Copies files into the member's store. The first `room` good ones are taken. */
-export function importDated(
+async function importVideo(
   space: MemberSpace,
-  files: DatedFile[],
-  room = Infinity,
-): Promise<Sorted<DevicePhoto>> {
-  return sortOut(files, (dated, taken) => {
-    if (taken >= room)
-      throw new Unusable(`didn't fit. A post takes at most ${LIMITS.postItems} items.`);
-    return importPhoto(space, dated);
-  });
+  clip: Clip,
+  { takenAt, position }: DatedFile,
+): Promise<DeviceVideo> {
+  if (clip.lengthMs < LIMITS.segmentMinMs)
+    throw new Unusable(`is too short. A video needs at least ${LIMITS.segmentMinMs / 1000} s.`);
+  if (Math.max(clip.width, clip.height) > LIMITS.videoSide)
+    throw new Unusable(`is larger than ${LIMITS.videoSide} px a side.`);
+  return storeVideo(space, clip, { takenAt, position, recorded: false }).catch(unsaved);
+}
+
+/** Copies photos into the member's store. A video among the files is left out. */
+export function importDated(space: MemberSpace, files: DatedFile[]): Promise<Sorted<DevicePhoto>> {
+  return sortOut(files, (dated) => importPhoto(space, dated));
 }
 
 /** Turns picked files into items for a post that already has `existing`. */
@@ -104,10 +125,9 @@ export async function importForPost(
     (item) => (item.type === "posted" ? item.media.takenAt : item.takenAt) ?? [],
   );
   const dated = await dateFiles(files, neighbours);
-  const { good, problems } = await importDated(
-    space,
-    dated.good,
-    LIMITS.postItems - existing.length,
-  );
+  const { good, problems } = await sortOut(dated.good, (given, taken): Promise<DraftItem> => {
+    if (existing.length + taken >= LIMITS.postItems) throw new Unusable(`didn't fit. ${POST_FULL}`);
+    return given.clip ? importVideo(space, given.clip, given) : importPhoto(space, given);
+  });
   return { good, problems: [...dated.problems, ...problems] };
 }

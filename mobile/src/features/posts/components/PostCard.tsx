@@ -6,6 +6,7 @@ import { Photo } from "@/components/Photo";
 import { PhotoTag } from "@/components/PhotoTag";
 import { Scrim } from "@/components/Scrim";
 import { Text } from "@/components/Text";
+import { VideoTag } from "@/components/VideoTag";
 import { CARD_RADIUS, GUTTER } from "@/constants/theme";
 import { whereabouts } from "@/features/places/lib/describe";
 import { describePost, frameShape } from "../lib/shape";
@@ -28,6 +29,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactN
           style={[styles.cover, { aspectRatio: frameShape(cover) }]}
         >
           <Photo item={cover} size="preview" />
+          <VideoTag lengthMs={cover.durationMs} style={styles.length} />
           {media.length > 1 && <PhotoTag label={`1 / ${media.length}`} style={styles.count} />}
           {place && (
             <Scrim>
@@ -71,6 +73,7 @@ export function PostsLoading(): ReactNode {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: GUTTER, paddingVertical: 4 },
   cover: { borderRadius: CARD_RADIUS, overflow: "hidden" },
+  length: { top: 10, left: 10 },
   count: { position: "absolute", top: 10, right: 10 },
   caption: { marginTop: -4, overflow: "hidden" },
   skeleton: { gap: 12, padding: GUTTER },

@@ -9,9 +9,10 @@ import { useOnDemand } from "@/lib/on-demand";
 import { themed } from "@/lib/theme";
 import { frameShape } from "../lib/shape";
 import { LikeSurface } from "./LikeSurface";
+import { PostVideo } from "./PostVideo";
 
 /** The carousel of Post detail. Every item shows whole. */
-export function PostMedia({ post: { id, media } }: { post: Post }): ReactNode {
+export function PostMedia({ post: { id, media, failureReason } }: { post: Post }): ReactNode {
   const styles = useStyles();
   const Viewer = useOnDemand(viewer).module;
   const width = useColumnWidth();
@@ -20,7 +21,9 @@ export function PostMedia({ post: { id, media } }: { post: Post }): ReactNode {
   const [viewing, setViewing] = useState<number | null>(null);
   const photos = media.filter(({ type }) => type === "photo");
 
-  function renderItem(item: MediaItem, index: number): ReactElement {
+  function renderItem(item: MediaItem, index: number, inView = false): ReactElement {
+    if (item.type === "video")
+      return <PostVideo item={item} inView={inView} failureReason={failureReason} />;
     return (
       <LikeSurface
         postId={id}

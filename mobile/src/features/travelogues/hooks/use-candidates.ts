@@ -62,6 +62,6 @@ export function useCandidates(alreadyTaken: Shot[]): Candidates {
     unread: reading.isPending ? reading.variables.length : library.unread,
     chooseFiles: library.available
       ? undefined
-      : () => toastFailure(openSystemPicker(Infinity).then(reading.mutateAsync)),
+      : () => toastFailure(openSystemPicker(Infinity, "photos").then(reading.mutateAsync)),
   };
 }
