@@ -77,7 +77,8 @@ export async function addWebApp(app: FastifyInstance, folder: string | undefined
   }
 
   app.setNotFoundHandler(({ method, url }, reply) => {
-    const namesFile = /^[^?]*\.\w+(\?|$)/.test(url);
+    // An extension starts with a letter. An unnamed place's address ends in decimals.
+    const namesFile = /^[^?]*\.[a-z]\w*(\?|$)/i.test(url);
     if (!folder || !["GET", "HEAD"].includes(method) || url.startsWith(API_BASE) || namesFile)
       throw notFound("address");
     return reply.sendApp();

@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
     paddingLeft: GUTTER,
     paddingRight: 6,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 8 },
 });

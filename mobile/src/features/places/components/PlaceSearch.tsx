@@ -1,4 +1,3 @@
-import MapPin from "lucide-react-native/icons/map-pin";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useState, type ReactNode } from "react";
@@ -12,6 +11,7 @@ import { NotLoaded } from "@/components/NotLoaded";
 import { Row, RowGroup } from "@/components/Rows";
 import { Sheet } from "@/components/Sheet";
 import { whereabouts } from "../lib/describe";
+import { KIND_ICONS } from "../lib/kinds";
 import { usePlaceSearch } from "../queries";
 
 export function PlaceSearchBox(props: Partial<FieldProps>): ReactNode {
@@ -19,7 +19,7 @@ export function PlaceSearchBox(props: Partial<FieldProps>): ReactNode {
     <Field
       label="Search for a place"
       hideLabel
-      placeholder="Search for a town, park or sight"
+      placeholder="Search towns and sights"
       inputMode="search"
       autoCorrect={false}
       maxLength={100}
@@ -54,7 +54,7 @@ export function PlaceResults({ typed, near, onChoose }: Choosing & { typed: stri
       {search.data.map((place) => (
         <Row
           key={place.id}
-          icon={MapPin}
+          icon={KIND_ICONS[place.kind]}
           title={place.name}
           detail={whereabouts(place)}
           accessory={null}
