@@ -1,6 +1,7 @@
 import "@/lib/device/random";
 import { keepReportingSignOuts } from "@/features/auth/usecases/sign-out";
 import { composeHandlers } from "@/features/compose/handlers";
+import { finishSplits } from "@/features/compose/usecases/split-draft";
 import { exportPhoto } from "@/features/editor/usecases/export-photo";
 import { messageHandlers } from "@/features/messages/handlers";
 import { followMessages } from "@/features/messages/lib/socket";
@@ -14,6 +15,7 @@ export function startApp(): void {
   watchConnection();
   keepReportingSignOuts();
   followSignIn((space) => {
+    void finishSplits(space);
     space.startSending([
       // One line for each feature that sends.
       ...postHandlers(space),

@@ -31,6 +31,7 @@ import { confirmEdit } from "../usecases/confirm-edit";
 import { confirmDiscard } from "../usecases/draft-choices";
 import { ItemStrip } from "./ItemStrip";
 import { PlaceField } from "./PlaceField";
+import { SplitOffer } from "./SplitOffer";
 
 const VISIBILITY_DETAILS = {
   public: "Others see the place, never your exact spot",
@@ -58,11 +59,12 @@ function ComposeForm({ draft }: { draft: Draft }): ReactNode {
     else toastFailure(forgetDraft(space, draft));
   }
 
-  function submit(): void {
-    toastFailure(submitDraft(space, draft));
+  function send(drafts: Draft[]): void {
+    toastFailure(Promise.all(drafts.map((one) => submitDraft(space, one))));
     finish();
     if (!connection.isOnline()) showToast("Saved as a draft. It goes out when you're back online.");
   }
+  const submit = (): void => send([draft]);
 
   return (
     <Screen>
@@ -104,6 +106,7 @@ function ComposeForm({ draft }: { draft: Draft }): ReactNode {
             onChange={(visibility) => change(() => ({ visibility }))}
           />
         </RowGroup>
+        {!editing && <SplitOffer draft={draft} canPublish={ready} onPublish={send} />}
       </ScrollView>
       <ScreenFoot>
         <Button
