@@ -13,7 +13,7 @@ async function publishAt(member, ...towns) {
 const gapOf = ({ flags: [west, east] }) => Math.hypot(east.x - west.x, east.y - west.y);
 const counter = (page, name) => page.getByRole("group", { name, exact: true });
 
-test("Acceptance 1, Empty start: Feed and Map say that there is nothing yet", async ({
+test("Acceptance 1, Empty start: Feed, Map and Travelogues say that there is nothing yet", async ({
   page,
   member: _,
 }) => {
@@ -23,6 +23,9 @@ test("Acceptance 1, Empty start: Feed and Map say that there is nothing yet", as
   for (const name of ["0 Countries", "0 Cities", "0 Posts"])
     await expect(counter(page, name)).toBeVisible();
   await expect.poll(async () => (await lookAtMap(page)).shareOf("land")).toBeGreaterThan(0.1);
+  await openTab(page, "Me");
+  await page.getByRole("link", { name: "Travelogues" }).click();
+  await expect(shown(page, "No travelogues yet")).toBeVisible();
 });
 
 test("France and Norway are tinted, and with Hong Kong and Macau there are four countries", async ({

@@ -1,4 +1,4 @@
-import { pictureFormatOf } from "@wayflag/contract/file-format";
+import { pictureFormatOf, SIGNATURE_BYTES } from "@wayflag/contract/file-format";
 import type { Position } from "@wayflag/contract/geo";
 import { FILE_BYTES_LIMIT, LIMITS } from "@wayflag/contract/limits";
 import {
@@ -10,7 +10,7 @@ import {
 import { PREVIEW_SIDE, storePhoto } from "@/features/drafts/usecases/store-photo";
 import { openClip, storeVideo, type Clip } from "@/features/drafts/usecases/store-video";
 import { NoAnswer } from "@/lib/api/failures";
-import { readBytes } from "@/lib/device/files";
+import { openFile } from "@/lib/device/files";
 import { scalePicture } from "@/lib/device/pictures";
 import { onDemand } from "@/lib/on-demand";
 import type { MemberSpace } from "@/lib/space/member-space";
@@ -42,6 +42,24 @@ function unreadable(error: unknown): never {
 
 function unsaved(): never {
   throw new Unusable("can't be saved. This device may be out of space.");
+}
+
+/** A JPEG's tags come before its pixels. Other formats can keep theirs anywhere. */
+const JPEG_TAGS_BYTES = 256 * 1024;
+
+async function openPhoto(
+  uri: string,
+): Promise<{ extension: string; readTags: () => Promise<Uint8Array> }> {
+  const { size, read } = await openFile(uri);
+  const extension = pictureFormatOf(await read(0, Math.min(size, SIGNATURE_BYTES)));
+  if (!extension)
+    throw new Unusable(
+      "isn't a picture. Wayflag takes JPEG, HEIC, PNG, WebP, AVIF and GIF, and in posts also MP4, MOV and WebM.",
+    );
+  return {
+    extension,
+    readTags: () => read(0, extension === "jpg" ? Math.min(size, JPEG_TAGS_BYTES) : size),
+  };
 }
 
 /** One file at a time, since a decoded photo is large. A bad one costs only itself. */
@@ -78,7 +96,7 @@ export async function dateFiles(
       const clip = await openClip(file.uri).catch(unreadable);
       const capture = clip
         ? readVideoCapture(clip, file.fileTimeMs)
-        : readPhotoCapture(await readBytes(file.uri), file.fileTimeMs);
+        : readPhotoCapture(await (await openPhoto(file.uri)).readTags(), file.fileTimeMs);
       return { ...capture, position: file.libraryPosition ?? capture.position, file, clip };
     },
   );
@@ -89,11 +107,7 @@ async function importPhoto(
   space: MemberSpace,
   { file, takenAt, position }: DatedFile,
 ): Promise<DevicePhoto> {
-  const extension = pictureFormatOf(await readBytes(file.uri));
-  if (!extension)
-    throw new Unusable(
-      "isn't a picture. Wayflag takes JPEG, HEIC, PNG, WebP, AVIF and GIF, and in posts also MP4, MOV and WebM.",
-    );
+  const { extension } = await openPhoto(file.uri);
   const preview = await scalePicture(file.uri, PREVIEW_SIDE).catch(unreadable);
   return storePhoto(space, { uri: file.uri, extension, preview, takenAt, position }).catch(unsaved);
 }

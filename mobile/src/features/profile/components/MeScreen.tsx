@@ -18,6 +18,7 @@ import { MessagesButton } from "@/features/messages/components/MessagesButton";
 import { PostGrid } from "@/features/posts/components/PostGrid";
 import { useMemberPosts } from "@/features/posts/queries";
 import { ReportsRow } from "@/features/safety/components/ReportsScreen";
+import { TraveloguesRow } from "@/features/travelogues/components/OnProfiles";
 import { useMember } from "@/lib/space/hooks";
 import { shareProfile } from "../usecases/share-profile";
 import { ProfileHeader } from "./ProfileHeader";
@@ -47,6 +48,7 @@ export function MeScreen(): ReactNode {
             onEdit={() => router.push("/settings/profile")}
           >
             <RowGroup>
+              <TraveloguesRow />
               <DraftsRow />
               {account.isModerator && <ReportsRow />}
               <SignOutRow />

@@ -21,6 +21,7 @@ import { useProfile } from "@/features/auth/queries";
 import { PostGrid } from "@/features/posts/components/PostGrid";
 import { useMemberPosts } from "@/features/posts/queries";
 import { offerMemberChoices } from "@/features/safety/usecases/member-choices";
+import { TravelogueShelf } from "@/features/travelogues/components/OnProfiles";
 import { isGone } from "@/lib/api/failures";
 import { useMember } from "@/lib/space/hooks";
 import { shareProfile } from "../usecases/share-profile";
@@ -51,6 +52,7 @@ function ProfileWithPosts({ profile, isOwn }: { profile: Profile; isOwn: boolean
                 onPress={() => router.push(`/messages/${id}`)}
               />
             )}
+            <TravelogueShelf memberId={id} />
           </ProfileHeader>
         </View>
       }
