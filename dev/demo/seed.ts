@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import type { Server } from "@wayflag/backend/server";
 import { gatherCast } from "./cast";
 import { paintedPosts } from "./painted-posts";
+import { seedPeople } from "./people";
 import { postsFromFolder } from "./photo-folder";
 import { seedPosts } from "./posts";
 import { seedTravelogues } from "./travelogues";
@@ -22,5 +23,6 @@ export async function seedDemoContent(
   await seedPosts(context, cast, demos);
   await seedVideos(context, cast, demos);
   await seedTravelogues(context, cast);
+  await seedPeople(context, cast);
   await db.execute(sql`create table demo_seeded ()`);
 }
