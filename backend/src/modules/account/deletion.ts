@@ -1,3 +1,4 @@
+import { setTimeout as pause } from "node:timers/promises";
 import type { Context, Viewer } from "@/core/context";
 import { disownIds } from "@/core/repeatable-writes";
 import { checkProof, type ProofFrom } from "@/modules/auth/credentials";
@@ -6,6 +7,8 @@ import { releaseAllMedia } from "@/modules/media/departure";
 import { sweepUploads } from "@/modules/media/uploads";
 import { deleteMember, lockMember } from "@/modules/members/repository";
 import { uncountReactions } from "@/modules/posts/departure";
+
+const WAIT_FOR_FILES_MS = 3000;
 
 export async function eraseAccount(
   context: Context,
@@ -26,5 +29,11 @@ export async function eraseAccount(
     return sessionIds;
   });
   context.sockets.closeSessions(ended);
-  await sweepUploads(context);
+
+  // Thousands of files take longer than the app waits. They are out of reach already, and the
+  // scheduled sweep finishes whatever this one doesn't.
+  const sweep = sweepUploads(context).catch((err: unknown) =>
+    context.log.warn({ err }, "sweep failed"),
+  );
+  await Promise.race([sweep, pause(WAIT_FOR_FILES_MS, null, { ref: false })]);
 }

@@ -18,9 +18,14 @@ export function streamZip(entries: AsyncIterable<ZipEntry>): Readable {
   output.once("close", () => reader.abort());
   zip.on("error", fail);
 
+  // yazl keeps what it is given until the end, so it gets this one function and not every stream.
+  let current: Readable;
+  const lendCurrent = (take: (error: null, content: Readable) => void): void => take(null, current);
+
   async function fill(): Promise<void> {
     for await (const { name, content, ...options } of entries) {
-      zip.addReadStream(content, name, options);
+      current = content;
+      zip.addReadStreamLazy(name, options, lendCurrent);
       await finished(addAbortSignal(reader.signal, content));
     }
     zip.end();

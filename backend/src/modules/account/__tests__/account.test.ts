@@ -162,7 +162,7 @@ describe("deleting an account", () => {
       );
       expect(traces, tablename).toEqual([]);
     }
-    expect(await server.storedFiles()).toEqual(bensFiles);
+    await expect.poll(server.storedFiles, { timeout: 30_000 }).toEqual(bensFiles);
     expect((await ben.get(`/posts/${bensPost.id}`)).data).toMatchObject({
       likeCount: 1,
       commentCount: 1,
