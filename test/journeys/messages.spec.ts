@@ -1,6 +1,16 @@
 import { expect, test } from "../support/journey";
 import { say, textsBetween } from "../support/people";
-import { button, sheet, shown, signIn } from "../support/steps";
+import { KYOTO, makePhoto } from "../support/photos";
+import {
+  button,
+  composeWith,
+  jpegFile,
+  openTab,
+  postsOf,
+  sheet,
+  shown,
+  signIn,
+} from "../support/steps";
 
 const link = (page, name) => page.getByRole("link", { name });
 /** Newest first. */
@@ -119,6 +129,25 @@ test("three messages that arrive while the socket is down each appear once after
   await expect(messages(page)).toHaveText([/^three/, /^two/, /^one/], { timeout: 60_000 });
   await say(ben, ana, "four");
   await expect(messages(page)).toHaveText([/^four/, /^three/, /^two/, /^one/]);
+});
+
+test("a message typed while an upload is still going is sent at once", async ({
+  page,
+  server,
+  member,
+}) => {
+  const ben = await server.signUp("Ben");
+  await say(ben, member, "Where are you?");
+  await page.route("**/media/upload", () => undefined);
+  await composeWith(page, [jpegFile(await makePhoto({ at: KYOTO }))]);
+  await Promise.all([page.waitForRequest("**/media/upload"), button(page, "Publish").click()]);
+
+  await openTab(page, "Me");
+  await button(page, "Messages, 1 unread").click();
+  await link(page, /^Ben/).click();
+  await write(page, "Kyoto");
+  await expect.poll(() => textsBetween(ben, member)).toEqual(["Where are you?", "Kyoto"]);
+  expect(await postsOf(member)).toEqual([]);
 });
 
 test("the socket comes back with a refreshed token when the server closes it", async ({

@@ -14,6 +14,10 @@ export function openFiles(name: string): FileStore {
       const file = fileOf(key);
       if (file.exists) file.delete();
     },
+    async clear() {
+      const folder = new Directory(Paths.document, name);
+      if (folder.exists) folder.delete();
+    },
   };
 }
 

@@ -1,4 +1,4 @@
-import { createStore, del, get, set } from "idb-keyval";
+import { clear, createStore, del, get, set } from "idb-keyval";
 import type { FileStore, OpenFile } from "./types";
 
 export function openFiles(name: string): FileStore {
@@ -32,6 +32,7 @@ export function openFiles(name: string): FileStore {
       await del(key, store);
       forgetUrl(key);
     },
+    clear: () => clear(store),
   };
 }
 

@@ -8,5 +8,6 @@ export function openRecords(name: string): RecordStore {
     get: async (id) => mmkv.getString(id),
     set: async (id, json) => mmkv.set(id, json),
     remove: async (id) => void mmkv.remove(id),
+    clear: async () => mmkv.clearAll(),
   };
 }

@@ -1,4 +1,4 @@
-import { createStore, del, get, set, values } from "idb-keyval";
+import { clear, createStore, del, get, set, values } from "idb-keyval";
 import type { RecordStore } from "./types";
 
 export function openRecords(name: string): RecordStore {
@@ -15,6 +15,7 @@ export function openRecords(name: string): RecordStore {
       await del(id, store);
       otherTabs.postMessage(id);
     },
+    clear: () => clear(store),
     watch(listener, signal) {
       otherTabs.addEventListener("message", ({ data }) => listener(String(data)), { signal });
     },

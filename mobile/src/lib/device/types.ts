@@ -20,6 +20,7 @@ export interface RecordStore {
   get(id: string): Promise<string | undefined>;
   set(id: string, json: string): Promise<void>;
   remove(id: string): Promise<void>;
+  clear(): Promise<void>;
   /** Calls back when another browser tab changes a record, until `signal` aborts. */
   watch?(listener: (id: string) => void, signal: AbortSignal): void;
 }
@@ -31,6 +32,7 @@ export interface FileStore {
   uriOf(key: string): Promise<string>;
   sizeOf(key: string): Promise<number>;
   remove(key: string): Promise<void>;
+  clear(): Promise<void>;
 }
 
 /** A file that may be too large to read whole. */

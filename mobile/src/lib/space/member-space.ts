@@ -27,6 +27,8 @@ export class MemberSpace {
   /** Aborts when the member signs out. */
   readonly signal: AbortSignal = this.lifetime.signal;
   private readonly collections = new Map<string, unknown>();
+  /** The name of every collection that the member has ever opened here. */
+  private readonly catalogue: RecordStore;
 
   constructor(
     readonly memberId: string,
@@ -36,18 +38,16 @@ export class MemberSpace {
   ) {
     this.clock = device.clock;
     this.files = device.openFiles(`${memberId}.files`);
+    this.catalogue = this.openRecords("collections");
     this.outbox = new Outbox(this.collection(ENTRIES), device.clock, device.connection);
   }
 
   collection<Item extends Identified>({ name, schema }: CollectionKind<Item>): Collection<Item> {
     const open = this.collections.get(name);
     if (open instanceof Collection) return open;
-    const collection = new Collection(
-      schema,
-      this.device.openRecords(`${this.memberId}.${name}`),
-      this.signal,
-    );
+    const collection = new Collection(schema, this.openRecords(name), this.signal);
     this.collections.set(name, collection);
+    void this.catalogue.set(name, name);
     return collection;
   }
 
@@ -69,5 +69,15 @@ export class MemberSpace {
 
   close(): void {
     this.lifetime.abort();
+  }
+
+  /** Removes the member's records and files from the device, once their account is deleted. */
+  async erase(): Promise<void> {
+    for (const name of await this.catalogue.all()) await this.openRecords(name).clear();
+    await Promise.all([this.files.clear(), this.catalogue.clear()]);
+  }
+
+  private openRecords(name: string): RecordStore {
+    return this.device.openRecords(`${this.memberId}.${name}`);
   }
 }

@@ -89,4 +89,6 @@ export function launchApp(url, member, disk = new Map()) {
   };
 }
 
-export const keptOn = (disk) => [...disk.values()].flatMap((folder) => [...folder.keys()]);
+/** Every record and file. The list of the collections' own names is neither. */
+export const keptOn = (disk) =>
+  [...disk].flatMap(([name, folder]) => (name.endsWith(".collections") ? [] : [...folder.keys()]));

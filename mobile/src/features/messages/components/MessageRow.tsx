@@ -1,4 +1,5 @@
 import { format } from "date-fns/format";
+import { isSameDay } from "date-fns/isSameDay";
 import { isThisYear } from "date-fns/isThisYear";
 import { isToday } from "date-fns/isToday";
 import { isYesterday } from "date-fns/isYesterday";
@@ -61,20 +62,21 @@ function Stamp({ message, isOwn }: { message: ShownMessage; isOwn: boolean }): R
 interface Props {
   message: ShownMessage;
   peerName: string;
-  startsDay: boolean;
+  /** The message above this one. */
+  earlier: ShownMessage | undefined;
 }
 
 export const MessageRow = memo(function MessageRow({
   message,
   peerName,
-  startsDay,
+  earlier,
 }: Props): ReactNode {
   const styles = useStyles();
   const { senderId, text, postId, sentAt } = message;
   const isOwn = senderId === useMember().account.id;
   return (
-    <View>
-      {startsDay && (
+    <View style={earlier?.senderId !== senderId && styles.newTurn}>
+      {(!earlier || !isSameDay(earlier.sentAt, sentAt)) && (
         <Text variant="smallStrong" tone="quiet" centered style={styles.day}>
           {nameOfDay(sentAt)}
         </Text>
@@ -102,6 +104,7 @@ export const MessageRow = memo(function MessageRow({
 
 const useStyles = themed((colors) =>
   StyleSheet.create({
+    newTurn: { paddingTop: 8 },
     day: { paddingTop: 16, paddingBottom: 10 },
     line: {
       flexDirection: "row",

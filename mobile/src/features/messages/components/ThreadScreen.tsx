@@ -1,4 +1,3 @@
-import { isSameDay } from "date-fns/isSameDay";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import { useRef, type ReactNode, type Ref } from "react";
@@ -58,11 +57,7 @@ function History({ thread: { query, shown }, peer, ref }: HistoryProps): ReactNo
       tabIndex={0}
       data={shown}
       renderItem={({ item, index }) => (
-        <MessageRow
-          message={item}
-          peerName={peer.displayName}
-          startsDay={!isSameDay(item.sentAt, shown[index + 1]?.sentAt ?? 0)}
-        />
+        <MessageRow message={item} peerName={peer.displayName} earlier={shown[index + 1]} />
       )}
       initialNumToRender={LIMITS.pageSize}
       onEndReached={loadEarlier}

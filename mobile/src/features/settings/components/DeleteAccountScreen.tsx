@@ -26,6 +26,7 @@ export function DeleteAccountScreen(): ReactNode {
     await space.api.call(deleteAccount, values);
     goToTab("/");
     saveSignIn(null);
+    await space.erase();
     showToast("Your account is deleted. Safe travels.");
   });
   return (
@@ -40,8 +41,8 @@ export function DeleteAccountScreen(): ReactNode {
         />
         <Row
           icon={MessageSquare}
-          title="Conversations"
-          detail="For both of you, and your comments and likes too"
+          title="Messages, comments and likes"
+          detail="Each conversation goes for both of you"
         />
       </RowGroup>
       <RowGroup>
