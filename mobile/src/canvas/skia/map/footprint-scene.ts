@@ -1,3 +1,4 @@
+import { PixelRatio } from "react-native";
 import type { Point } from "@wayflag/contract/map/tiles";
 import type { Size } from "@wayflag/contract/media";
 import type { Colors } from "@/constants/theme";
@@ -8,7 +9,7 @@ import type { MapFlag } from "../../map/types";
 import type { Area } from "./area";
 import { clusterFlags, type Marker } from "./clusters";
 import { groundPainter } from "./ground";
-import { Layout } from "./layout";
+import { AT_FLAG, Layout } from "./layout";
 import type { Materials } from "./materials";
 import type { Scene } from "./scene";
 import { stampMaker, type Stamp } from "./stamps";
@@ -38,12 +39,12 @@ export function footprintScenes<Flag extends MapFlag>(
   return {
     compose(area) {
       markers = markersIn(area);
-      const layout = new Layout(area);
+      const layout = new Layout(area, stamps);
       for (const marker of markers) layout.put(stampOf(marker), marker);
       for (const marker of markers)
-        if (marker.flag) layout.putIfFree(stamps.name(marker.flag.name, "flag"), marker);
-      layout.putLabels(materials.gazetteer(area), stamps);
-      return { colors, patches: paintGround(area), marks: layout.marks };
+        if (marker.flag) layout.putName(marker.flag.name, AT_FLAG, marker);
+      layout.putLabels(materials.gazetteer(area));
+      return { colors, density: PixelRatio.get(), patches: paintGround(area), marks: layout.marks };
     },
     markerAt(tap, camera, size) {
       const gapTo = (marker: Marker<Flag>): number =>

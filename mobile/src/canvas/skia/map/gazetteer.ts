@@ -21,16 +21,18 @@ export function openGazetteer(atlas: Atlas): Gazetteer {
   const townsByTile = remembering<LocatedLabel[]>(6);
 
   function smallTowns(area: Area): LocatedLabel[][] {
-    if (area.zoom < MAIN_LABELS_ZOOM + 1) return [];
     return tilesOver(area)
       .filter(({ tile }) => atlas.has(tile))
       .map(({ tile }) => townsByTile(tileName(tile), () => atlas.smallTownsOf(tile).map(locate)));
   }
 
   return (area) => {
+    // Close up there is little on the map but names, so those of the next zoom come early.
+    const isClose = area.zoom >= MAIN_LABELS_ZOOM + 1;
+    const upTo = isClose ? area.zoom + 1 : area.zoom;
     const shows = ({ label }: LocatedLabel): boolean =>
-      label.zoom <= area.zoom && (label.kind === "town" || area.zoom < COUNTRIES_UNNAMED_ZOOM);
-    return [main, ...smallTowns(area)]
+      label.zoom <= upTo && (label.kind === "town" || area.zoom < COUNTRIES_UNNAMED_ZOOM);
+    return [main, ...(isClose ? smallTowns(area) : [])]
       .flatMap((labels) => copiesIn(area, labels.filter(shows)))
       .sort((a, b) => b.label.population - a.label.population);
   };

@@ -4,14 +4,20 @@ import { worldSize } from "../../map/camera";
 import { within, type Area } from "./area";
 import type { LocatedLabel } from "./gazetteer";
 import type { Mark } from "./scene";
-import type { Stamp, Stamps } from "./stamps";
+import type { NameStyle, Stamp, Stamps } from "./stamps";
+
+export const AT_FLAG: NameStyle[] = ["belowFlag", "besideFlag"];
+export const AT_STOP: NameStyle[] = ["belowStop", "aboveStop"];
 
 /** Shares out the room in an area. What comes first wins it, and is drawn on top. */
 export class Layout {
   readonly marks: Mark[] = [];
   private readonly taken: Box[] = [];
 
-  constructor(private readonly area: Area) {}
+  constructor(
+    private readonly area: Area,
+    private readonly stamps: Stamps,
+  ) {}
 
   /** Keeps names off these boxes, which are in points from the area's corner. */
   reserve(boxes: Box[]): void {
@@ -23,16 +29,20 @@ export class Layout {
     this.marks.unshift({ x, y, picture: stamp.picture() });
   }
 
-  putIfFree(stamp: Stamp, at: Point): boolean {
-    const box = this.boxOf(stamp, at);
-    const isFree = this.holds(box) && !this.taken.some((other) => overlap(box, other));
-    if (isFree) this.put(stamp, at);
-    return isFree;
+  /** Puts a name in the first of these styles that finds room, or leaves it out. */
+  putName(text: string, styles: NameStyle[], at: Point): void {
+    const fitting = styles
+      .map((style) => this.stamps.name(text, style))
+      .find((stamp) => this.isFree(this.boxOf(stamp, at)));
+    if (fitting) this.put(fitting, at);
   }
 
-  putLabels(labels: LocatedLabel[], stamps: Stamps): void {
-    for (const located of labels)
-      this.putIfFree(stamps.name(located.label.name, located.label.kind), located);
+  putLabels(labels: LocatedLabel[]): void {
+    for (const located of labels) this.putName(located.label.name, [located.label.kind], located);
+  }
+
+  private isFree(box: Box): boolean {
+    return this.holds(box) && !this.taken.some((other) => overlap(box, other));
   }
 
   private boxOf(stamp: Stamp, at: Point): Box {

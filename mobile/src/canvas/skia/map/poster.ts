@@ -9,7 +9,7 @@ import { areaSeen } from "./area";
 import { clusterFlags } from "./clusters";
 import { setLine } from "./device/lettering";
 import { awaitGround, groundPainter } from "./ground";
-import { Layout } from "./layout";
+import { AT_FLAG, Layout } from "./layout";
 import type { Materials } from "./materials";
 import { drawPng, drawShape, drawWords, widthOf } from "./pen";
 import { drawScene } from "./scene";
@@ -22,8 +22,9 @@ const EDGE = 32;
 const MAP = { x: 16, y: 116, width: 508, height: 440 };
 const MAP_MARGINS = { top: 60, right: 48, bottom: 44, left: 44 };
 const CLOSEST = 7;
-/** Flags may crowd here, but one that would hide behind another is left out. */
-const FLAG_SPACING = 9;
+
+/** Flags that would hide each other become one. Hundreds stand wider apart, or they'd hide the map. */
+const spacingFor = (flags: MapFlag[]): number => Math.min(26, 8 + flags.length / 12);
 
 // A light map in a dark frame, whichever scheme the member uses.
 const { light: MAP_COLORS, dark: FRAME } = SCHEMES;
@@ -43,20 +44,21 @@ function cameraFor(flags: MapFlag[]): Camera {
 function drawMap(canvas: SkCanvas, materials: Materials, flags: MapFlag[], camera: Camera): void {
   const area = areaSeen(camera, MAP);
   const stamps = stampMaker(materials, MAP_COLORS);
-  const markers = clusterFlags(flags, FLAG_SPACING)(area);
-  const layout = new Layout(area);
+  const markers = clusterFlags(flags, spacingFor(flags))(area);
+  const layout = new Layout(area, stamps);
   for (const marker of markers) layout.put(stamps.flag(1, false), marker);
   for (const marker of markers) {
     const [busiest] = marker.flags().sort((a, b) => b.posts - a.posts);
-    if (busiest) layout.putIfFree(stamps.name(busiest.name, "flag"), marker);
+    if (busiest) layout.putName(busiest.name, AT_FLAG, marker);
   }
-  layout.putLabels(materials.gazetteer(area), stamps);
+  layout.putLabels(materials.gazetteer(area));
   const patches = groundPainter(materials.atlas, MAP_COLORS, visitedCountries(flags))(area);
+  const scene = { colors: MAP_COLORS, density: DENSITY, patches, marks: layout.marks };
 
   canvas.save();
   canvas.clipRRect({ rect: MAP, rx: 22, ry: 22 }, ClipOp.Intersect, true);
   canvas.translate(MAP.x, MAP.y);
-  drawScene(canvas, { colors: MAP_COLORS, patches, marks: layout.marks }, camera, MAP);
+  drawScene(canvas, scene, camera, MAP);
   canvas.restore();
 }
 

@@ -7,8 +7,8 @@ import type { Square } from "./area";
 import type { TilePictures } from "./tile-pictures";
 
 /** Rivers and state lines are kilometres out, which would show from here on. */
-const NO_DETAILS_ZOOM = 9;
-/** A hairline is drawn at each of these offsets, which thickens it alike at every scale. */
+const NO_DETAILS_ZOOM = 10;
+/** A hairline is one pixel wide at any scale, so dense screens get it at several offsets. */
 const BORDER_OFFSETS = [
   { x: -0.15, y: -0.15 },
   { x: 0.2, y: -0.1 },
@@ -33,11 +33,19 @@ export interface Mark extends Point {
 /** All that a frame needs, decoded and laid out beforehand. */
 export interface Scene {
   colors: Colors;
+  /** Pixels to a point. */
+  density: number;
   patches: Patch[];
   marks: Mark[];
 }
 
-function drawPatch(canvas: SkCanvas, patch: Patch, camera: Camera, size: Size): void {
+function drawPatch(
+  canvas: SkCanvas,
+  patch: Patch,
+  camera: Camera,
+  size: Size,
+  density: number,
+): void {
   "worklet";
   const { shown, source, pictures } = patch;
   const from = onScreen(shown, camera, size);
@@ -57,7 +65,7 @@ function drawPatch(canvas: SkCanvas, patch: Patch, camera: Camera, size: Size): 
   canvas.scale(scale, scale);
   canvas.drawPicture(pictures.areas);
   if (camera.zoom < NO_DETAILS_ZOOM) canvas.drawPicture(pictures.details);
-  for (const offset of BORDER_OFFSETS) {
+  for (const offset of BORDER_OFFSETS.slice(0, Math.ceil(density))) {
     canvas.save();
     canvas.translate(offset.x / scale, offset.y / scale);
     canvas.drawPicture(pictures.borders);
@@ -81,7 +89,7 @@ function drawSouthPole(canvas: SkCanvas, color: string, camera: Camera, size: Si
 export function drawScene(canvas: SkCanvas, scene: Scene, camera: Camera, size: Size): void {
   "worklet";
   canvas.drawColor(Skia.Color(scene.colors.water));
-  for (const patch of scene.patches) drawPatch(canvas, patch, camera, size);
+  for (const patch of scene.patches) drawPatch(canvas, patch, camera, size, scene.density);
   drawSouthPole(canvas, scene.colors.land, camera, size);
   for (const mark of scene.marks) {
     const { x, y } = onScreen(mark, camera, size);

@@ -14,12 +14,13 @@ const ORIGIN = { x: 0, y: 0 };
 const NAME_STYLES = {
   country: { size: 10, tone: "quiet", top: -9, baseline: 4 },
   town: { size: 10.5, tone: "quiet", top: -3, baseline: 14 },
-  flag: { size: 11.5, tone: "text", top: -3, baseline: 15 },
+  belowFlag: { size: 11.5, tone: "text", top: -3, baseline: 15 },
+  besideFlag: { size: 11.5, tone: "text", top: -3, baseline: 6 },
   belowStop: { size: 11, tone: "text", top: 14, baseline: 24 },
   aboveStop: { size: 11, tone: "text", top: -28, baseline: -17 },
 } as const;
 
-type NameStyle = keyof typeof NAME_STYLES;
+export type NameStyle = keyof typeof NAME_STYLES;
 
 /** A drawing around the point 0, 0, and the room that it takes. */
 export interface Stamp {
@@ -61,9 +62,10 @@ export function stampMaker({ font }: Materials, colors: Colors): Stamps {
     const text = printable(style === "country" ? given.toUpperCase() : given, face);
     const width = widthOf(text, face) + 8;
     const inks = [{ color: colors.land, stroke: 2.5, opacity: 0.85 }, { color: colors[tone] }];
-    return stamp({ x: -width / 2, y: top, width, height: baseline + 5 - top }, (canvas) => {
+    const middle = style === "besideFlag" ? width / 2 + 2 : 0;
+    return stamp({ x: middle - width / 2, y: top, width, height: baseline + 5 - top }, (canvas) => {
       if (style === "town") drawDisc(canvas, 1.8, ...inks);
-      drawWords(canvas, text, face, { x: 0, y: baseline, align: 0.5 }, ...inks);
+      drawWords(canvas, text, face, { x: middle, y: baseline, align: 0.5 }, ...inks);
     });
   }
 

@@ -10,7 +10,7 @@ import { badgeBox, scaleBox, type StillPlan } from "../../map/still-plan";
 import { areaSeen, type Area } from "./area";
 import type { LocatedLabel } from "./gazetteer";
 import { awaitGround, groundPainter, hasGround } from "./ground";
-import { Layout } from "./layout";
+import { AT_FLAG, AT_STOP, Layout } from "./layout";
 import type { Materials } from "./materials";
 import { drawPng, drawShape, drawWords } from "./pen";
 import { drawScene } from "./scene";
@@ -29,6 +29,7 @@ interface Sheet {
   canvas: SkCanvas;
   materials: Materials;
   colors: Colors;
+  density: number;
   plan: StillPlan;
   area: Area;
 }
@@ -54,26 +55,25 @@ function townHolding({ gazetteer }: Materials, stops: Position[]): MapLabel | un
     .sort((a, b) => distanceKm(first, a) - distanceKm(first, b))[0];
 }
 
-function drawLand({ canvas, materials, colors, plan, area }: Sheet): void {
+function drawLand({ canvas, materials, colors, density, plan, area }: Sheet): void {
   const { stops, camera, size, points, badges } = plan;
   const isRoute = badges.length > 0;
   const stamps = stampMaker(materials, colors);
-  const layout = new Layout(area);
+  const layout = new Layout(area, stamps);
   layout.reserve([scaleBox(plan)]);
   if (isRoute) layout.reserve([...badges.map(badgeBox), ...alongRoute(plan)]);
   else layout.reserve(points.map((point) => moved(flagBox(), point)));
 
-  const sides = isRoute ? (["belowStop", "aboveStop"] as const) : (["flag"] as const);
   for (const { x, y } of isRoute ? badges : points) {
     const here = stops.filter((_, index) => points[index]?.x === x && points[index].y === y);
     const town = townHolding(materials, here);
     const spot = panned(camera, size.width / 2 - x, size.height / 2 - y);
-    if (town) sides.some((side) => layout.putIfFree(stamps.name(town.name, side), spot));
+    if (town) layout.putName(town.name, isRoute ? AT_STOP : AT_FLAG, spot);
   }
-  layout.putLabels(materials.gazetteer(area), stamps);
+  layout.putLabels(materials.gazetteer(area));
 
   const patches = groundPainter(materials.atlas, colors, new Set())(area);
-  drawScene(canvas, { colors, patches, marks: layout.marks }, camera, size);
+  drawScene(canvas, { colors, density, patches, marks: layout.marks }, camera, size);
 }
 
 /** Squared paper, with squares as long as the scale bar, the town's name and an arrow for north. */
@@ -110,7 +110,7 @@ export async function drawStillGround(
   const draw = isCloseUp ? drawCloseUp : drawLand;
   return {
     uri: drawPng(size, density, (canvas) =>
-      draw({ canvas, materials, colors: SCHEMES[scheme], plan, area }),
+      draw({ canvas, materials, colors: SCHEMES[scheme], density, plan, area }),
     ),
     isCoarse: !hasGround(materials.atlas, area),
   };

@@ -91,6 +91,7 @@ function openMap() {
   const world = squareAt(START, 0);
   const scene = {
     colors: { water: "blue", land: "sand" },
+    density: 3,
     patches: [{ shown: world, source: world, pictures: { areas: "land" } }],
     marks: [{ ...START, picture: "flag" }],
   };
