@@ -53,7 +53,7 @@ test("France and Norway are tinted, and with Hong Kong and Macau there are four 
   await button(page, "Flags by country").click();
   await expect(page.getByRole("heading", { level: 2 })).toHaveText([
     "France",
-    /^Hong Kong/,
+    "Hong Kong",
     /^Maca/,
     "Norway",
   ]);

@@ -1,6 +1,7 @@
 import polylabel from "polylabel";
 import { feature } from "topojson-client";
 import { planarRingArea } from "topojson-simplify";
+import { countryName } from "@wayflag/contract/countries";
 import type { MapLabel } from "@wayflag/contract/map/labels";
 import { project, WORLD_POINTS, type Point } from "@wayflag/contract/map/tiles";
 import type { PlaceRecord } from "@wayflag/contract/place-dataset";
@@ -26,15 +27,6 @@ const LEAST_POPULATION = new Map([
 
 const LETTER_POINTS = 6;
 const LAST_COUNTRY_ZOOM = 7;
-
-/** Where the full name is a formula, such as "Hong Kong SAR China". */
-const KNOWN_BY_SHORT_NAME = ["HK", "MO", "MM", "PS"];
-
-function countryName(code: string): string {
-  const style = KNOWN_BY_SHORT_NAME.includes(code) ? "short" : "long";
-  const name = new Intl.DisplayNames("en", { type: "region", style }).of(code) ?? code;
-  return name.replace(/ \(.+\)/, "");
-}
 
 /** A country is named deep inside its largest piece, once that is about as wide as the name. */
 export function countryLabels({ world, landmasses }: NaturalEarth, towns: MapLabel[]): MapLabel[] {

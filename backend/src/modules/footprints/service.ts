@@ -1,3 +1,4 @@
+import { countryName } from "@wayflag/contract/countries";
 import {
   countFootprints,
   type FootprintCounts,
@@ -11,8 +12,6 @@ import { postPage } from "@/modules/posts/views";
 import { findFlags, findPageAtFlags } from "./repository";
 
 const MOST_POST_IDS = 300;
-
-const regions = new Intl.DisplayNames("en", { type: "region" });
 
 export async function readFootprints({ db }: Context, { memberId }: Viewer): Promise<Footprints> {
   const rows = await findFlags(db, { authorId: memberId, viewerId: memberId });
@@ -31,9 +30,7 @@ export async function readFootprints({ db }: Context, { memberId }: Viewer): Pro
       townId: row.townId ?? undefined,
       postId: withPostId.has(row) ? row.postId : undefined,
     })),
-    countryNames: Object.fromEntries(
-      [...countryCodes].map((code) => [code, regions.of(code) ?? code]),
-    ),
+    countryNames: Object.fromEntries([...countryCodes].map((code) => [code, countryName(code)])),
   };
 }
 
