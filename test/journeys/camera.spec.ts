@@ -1,6 +1,7 @@
 import sharp from "sharp";
 import { choice, composeShots, openCamera, SCENE, test } from "../support/camera";
 import { expect } from "../support/journey";
+import { settledMap } from "../support/map";
 import { download, KYOTO, makePhoto, quarterPixels } from "../support/photos";
 import {
   button,
@@ -170,6 +171,10 @@ test.describe("with location allowed", () => {
       place: { name: "Kyoto" },
       media: [{ ...KYOTO, takenAt: expect.stringMatching(/\+09:00$/) }],
     });
+    await openTab(page, "Map");
+    const [flag] = (await settledMap(page, { flags: 1 })).flags;
+    await page.mouse.click(flag.x, flag.y);
+    await expect(page.getByRole("link", { name: /^Kyoto/ })).toBeVisible();
   });
 
   async function composeWithoutFix(page) {
@@ -223,7 +228,14 @@ test.describe("with the camera denied", () => {
     await context.grantPermissions(["camera"]);
     await button(page, "Try again").click();
     await takePhoto(page);
-    await expect(button(page, "Next (2)")).toBeVisible();
+    await button(page, "Next (2)").click();
+    for (const title of ["Edit 1 of 2", "Edit"]) {
+      await expect(page.getByRole("heading", { name: title, exact: true })).toBeVisible();
+      await button(page, "Remove this photo").click();
+      await button(sheet(page), "Remove").click();
+    }
+    await expect(button(page, "Take photo")).toBeEnabled();
+    await expect(button(page, /^Next/)).toBeHidden();
   });
 });
 

@@ -2,7 +2,6 @@ import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import sharp from "sharp";
-import { chromiumOptions } from "@wayflag/dev/chromium";
 import { expect, test as journey } from "./journey";
 import { button, openTab } from "./steps";
 import { ffmpeg } from "./videos";
@@ -15,7 +14,7 @@ export const SENSOR = { width: 640, height: 480 };
 /** Journeys in a Chromium whose own fake camera shows `SCENE`. */
 export const test = journey.extend({
   launchOptions: [
-    async ({}, provide) => {
+    async ({ launchOptions }, provide) => {
       const folder = await mkdtemp(join(tmpdir(), "wayflag-camera-"));
       const feed = join(folder, "scene.y4m");
       const scene = await sharp(Buffer.from(SCENE), { raw: { width: 2, height: 2, channels: 1 } })
@@ -24,12 +23,12 @@ export const test = journey.extend({
         .png()
         .toBuffer();
       await writeFile(feed, await ffmpeg("-r 15 -i in -pix_fmt yuv420p -f yuv4mpegpipe", scene));
-      await provide(
-        chromiumOptions(
-          "--use-fake-device-for-media-stream",
-          `--use-file-for-fake-video-capture=${feed}`,
-        ),
-      );
+      const args = [
+        ...launchOptions.args,
+        "--use-fake-device-for-media-stream",
+        `--use-file-for-fake-video-capture=${feed}`,
+      ];
+      await provide({ ...launchOptions, args });
       await rm(folder, { recursive: true });
     },
     { scope: "worker" },

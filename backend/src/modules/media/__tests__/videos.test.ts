@@ -5,7 +5,6 @@ import { download, quarterColours, quarterPixels, quarters, UPRIGHT } from "@way
 import { suiteServer } from "@wayflag/test/suite";
 import {
   describeVideo,
-  ffmpeg,
   frameAt,
   frameNumbers,
   loudestSound,

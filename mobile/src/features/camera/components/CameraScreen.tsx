@@ -44,7 +44,7 @@ function OpenCamera({ shoot, draft, library, onNext }: Props & { shoot: Shoot })
   const [camera, setCamera] = useState<CameraState>({});
   const [tries, setTries] = useState(0);
   const [shotCount, setShotCount] = useState(0);
-  const { unsaved, recordingSince } = useStore(shoot.state);
+  const { unsaved, recordingSince, savingMs } = useStore(shoot.state);
   const locationDenied = useStore(shoot.locator.state, ({ denied }) => denied);
 
   const trouble = videoIsOff ? "no video" : camera.trouble;
@@ -107,6 +107,7 @@ function OpenCamera({ shoot, draft, library, onNext }: Props & { shoot: Shoot })
         <SegmentBar
           segments={segments}
           recordingSince={recordingSince}
+          savingMs={savingMs}
           busy={unsaved > 0}
           onDeleteLast={() => shoot.deleteLastSegment()}
         />

@@ -29,13 +29,20 @@ function useElapsedMs(since: number | null): number {
 interface Props {
   segments: Segment[];
   recordingSince: number | null;
+  savingMs: number;
   busy: boolean;
   onDeleteLast: () => void;
 }
 
 /** The recorded segments along the time that a video may take. */
-export function SegmentBar({ segments, recordingSince, busy, onDeleteLast }: Props): ReactNode {
-  const elapsedMs = useElapsedMs(recordingSince);
+export function SegmentBar({
+  segments,
+  recordingSince,
+  savingMs,
+  busy,
+  onDeleteLast,
+}: Props): ReactNode {
+  const elapsedMs = useElapsedMs(recordingSince) + savingMs;
   const isFull = roomMs(segments) === 0;
 
   function describe(): string {

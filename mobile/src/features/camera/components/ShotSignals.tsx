@@ -13,7 +13,7 @@ export function Blink(): ReactNode {
   return <Animated.View style={[styles.over, styles.blink, { opacity }]} />;
 }
 
-/** Large enough to read from where the photo is taken of. */
+/** Large enough for someone who has stepped into the picture. */
 export function Countdown({ secondsLeft }: { secondsLeft: number }): ReactNode {
   return (
     <View style={styles.over}>

@@ -78,7 +78,9 @@ export function Viewfinder({
     return session === "broken" ? "busy" : undefined;
   }
   const trouble = findTrouble();
-  useEffect(() => onState({ lens, trouble }), [onState, lens, trouble]);
+  useEffect(() => {
+    onState({ lens, trouble });
+  }, [onState, lens, trouble]);
 
   useEffect(() => {
     if (isLive && device?.supportsExposureBias)

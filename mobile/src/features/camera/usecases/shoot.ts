@@ -41,11 +41,20 @@ interface Stamp {
   late: Promise<Position | null> | undefined;
 }
 
+interface ShootState {
+  /** How many shots, segments and deletions have yet to reach the draft. */
+  unsaved: number;
+  recordingSince: number | null;
+  /** The length of a segment that has ended and is being saved. */
+  savingMs: number;
+}
+
 /** Takes photos and records segments, and puts each into the camera's draft at once, in order. */
 export class Shoot {
-  readonly state = createStore<{ unsaved: number; recordingSince: number | null }>(() => ({
+  readonly state = createStore<ShootState>(() => ({
     unsaved: 0,
     recordingSince: null,
+    savingMs: 0,
   }));
 
   private queue = Promise.resolve();
@@ -130,7 +139,7 @@ export class Shoot {
     try {
       uri = await recording.finished.finally(() => {
         cancelLimit();
-        this.state.setState({ recordingSince: null });
+        this.state.setState({ recordingSince: null, savingMs: clock.now() - startedAt });
       });
       const clip = await openClip(uri);
       if (!clip || clip.lengthMs < LIMITS.segmentMinMs) return showToast(TOO_SHORT);
@@ -144,6 +153,7 @@ export class Shoot {
       if (clock.now() - startedAt >= LIMITS.segmentMinMs) throw error;
       showToast(TOO_SHORT);
     } finally {
+      this.state.setState({ savingMs: 0 });
       if (uri) releaseTemporary(uri);
     }
   }
@@ -156,6 +166,7 @@ export class Shoot {
   }
 
   private async keep(shot: DevicePhoto | DeviceVideo, { late }: Stamp): Promise<void> {
+    this.state.setState({ savingMs: 0 });
     const draftId = await changeCameraItems(this.space, (items) =>
       shot.type === "photo" ? [...items, shot] : withTake(items, shot),
     );

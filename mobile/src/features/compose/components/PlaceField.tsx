@@ -28,7 +28,7 @@ export function PlaceField({ draft, onChange }: Props): ReactNode {
   const [searching, setSearching] = useState(false);
   const position = capturePosition(draft);
   const awaitsFix = useIsBefore(fixAwaitedUntil(draft));
-  const shot = draft.items.every(({ type }) => type === "video") ? "video" : "photo";
+  const shot = draft.items.find((item) => item.type !== "posted" && item.position)?.type;
   const lookup = usePlaceAt(position);
   const suggested = lookup.data ? [lookup.data.place, ...lookup.data.alternatives] : [];
   const chosen = draft.place.by === "member" ? draft.place : null;

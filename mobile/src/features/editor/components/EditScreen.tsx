@@ -1,10 +1,11 @@
-import { Redirect } from "expo-router";
+import Images from "lucide-react-native/icons/images";
 import Trash from "lucide-react-native/icons/trash";
 import { useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Blackout } from "@/components/Blackout";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
+import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { TopBar } from "@/components/TopBar";
 import { DraftPicture } from "@/features/drafts/components/DraftPicture";
@@ -31,7 +32,19 @@ export function EditScreen({ draft, firstItemId, onNext }: Props): ReactNode {
   const isSent = useQueued(sendDraft).some(({ subject }) => subject === draft.id);
   const items = draft.items.filter((candidate) => candidate.type !== "posted");
   const item = items.find(({ id }) => id === chosenId) ?? items[0];
-  if (!item || isSent) return <Redirect href={`/drafts/${draft.id}`} />;
+  if (!item || isSent) {
+    const message = isSent
+      ? "This draft is on its way."
+      : "This draft has no new photos or videos.";
+    return (
+      <Blackout>
+        <Screen>
+          <TopBar title="Edit" home={`/drafts/${draft.id}`} />
+          <Notice icon={Images} title="Nothing to edit" message={message} />
+        </Screen>
+      </Blackout>
+    );
+  }
 
   const changeEach = (change: (other: DraftItem) => DraftItem | []): void =>
     toastFailure(changeItems(space, draft.id, (all) => all.flatMap(change)));
