@@ -9,9 +9,8 @@ import {
   placeColumns,
   type ShownPlace,
 } from "@/modules/places/repository";
-import { posts } from "@/modules/posts/models";
 import { postQuery } from "@/modules/posts/repository";
-import { postVisibleTo } from "@/modules/posts/visibility";
+import { isOnPageAt } from "./newest-posts";
 import { isPartOfWhole, visiblePostCounts, type Whole } from "./scope";
 
 export interface Surroundings extends Position, Whole {
@@ -35,7 +34,8 @@ export interface PlaceAround extends ShownPlace {
   isNext: boolean;
 }
 
-const pageSize = sql.raw(String(PAGE_FETCH_SIZE));
+/** The first of them may have no posts left after the cursor. */
+const placesPerPage = sql.raw(String(PAGE_FETCH_SIZE + 1));
 const standingIn = given("standingIn", "text[]");
 
 // `scope` adds the sights outside the circle whose towns are inside, for those towns' counts.
@@ -68,7 +68,7 @@ const around = sql`(
     union all
     (select id, km, post_count, false from counted
     where own_posts > 0 and (km, id) >= (${given("fromKm", "float8")}, ${given("fromPlaceId", "text")})
-    order by km, id limit ${pageSize} + 1)
+    order by km, id limit ${placesPerPage})
   )
   select id, km, post_count, bool_or(is_listed) as is_listed, bool_or(not is_listed) as is_next
   from picked group by id, km, post_count
@@ -97,17 +97,12 @@ export function findPlacesAround(db: Database, values: Surroundings): Promise<Pl
 /** One page, filled from `placeIds` in turn. The cursor's time applies to `fromPlaceId` alone. */
 export const findPostsInTurn = postQuery<TimeCursor & { placeIds: string[]; fromPlaceId: string }>(
   "nearby_page",
-  sql`${posts.id} = any (array(
-    select newest.id
-    from unnest(${given("placeIds", "text[]")}) with ordinality as turns (place, turn), lateral (
-      select ${posts.id}, ${posts.createdAt} from ${posts}
-      where ${posts.placeId} = place and ${postVisibleTo(sql.placeholder("viewerId"))}
-        and (${posts.createdAt}, ${posts.id}) < (
-          case when place = ${given("fromPlaceId", "text")} then ${given("beforeTime", "timestamptz")} else 'infinity' end,
-          ${given("beforeId", "uuid")}
-        )
-      order by ${newestPage(posts)}
-    ) newest
-    order by turn, newest.created_at desc, newest.id desc limit ${pageSize}
-  ))`,
+  isOnPageAt({
+    placeIds: given("placeIds", "text[]"),
+    where: sql`(created_at, id) < (
+      case when place = ${given("fromPlaceId", "text")} then ${given("beforeTime", "timestamptz")} else 'infinity' end,
+      ${given("beforeId", "uuid")}
+    )`,
+    firstBy: sql`turn`,
+  }),
 );

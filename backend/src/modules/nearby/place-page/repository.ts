@@ -1,11 +1,11 @@
 import { sql } from "drizzle-orm";
 import { perDatabase, type Database } from "@/core/database";
-import { beforeCursor, newestPage, type TimeCursor } from "@/core/paging";
+import { beforeCursor, type TimeCursor } from "@/core/paging";
 import { places } from "@/modules/places/models";
 import { placeColumns, type ShownPlace } from "@/modules/places/repository";
 import { posts } from "@/modules/posts/models";
 import { postQuery } from "@/modules/posts/repository";
-import { postVisibleTo } from "@/modules/posts/visibility";
+import { isOnPageAt } from "../newest-posts";
 import { isPartOfWhole, visiblePostCounts, type Whole } from "../scope";
 
 interface Part extends ShownPlace {
@@ -14,7 +14,7 @@ interface Part extends ShownPlace {
   totalPosts: number;
 }
 
-const partIds = sql`unnest(array(select id from ${places} where ${isPartOfWhole}))`;
+const partIds = sql`array(select id from ${places} where ${isPartOfWhole})`;
 
 const leadingParts = perDatabase((db) =>
   db
@@ -26,7 +26,7 @@ const leadingParts = perDatabase((db) =>
     .from(places)
     .innerJoin(
       sql`(
-        with scope as (select id from ${partIds} as id)
+        with scope as (select id from unnest(${partIds}) as id)
         select id, coalesce(posts, 0) as posts
         from scope left join ${visiblePostCounts} counts on place_id = id
       ) parts`,
@@ -44,13 +44,5 @@ export function findLeadingParts(db: Database, whole: Whole, viewerId: string): 
 
 export const findPlacePage = postQuery<TimeCursor & Whole>(
   "place_page",
-  sql`${posts.id} = any (array(
-    select newest.id from ${partIds} as part, lateral (
-      select ${posts.id}, ${posts.createdAt} from ${posts}
-      where ${posts.placeId} = part and ${postVisibleTo(sql.placeholder("viewerId"))}
-        and ${beforeCursor(posts)}
-      order by ${newestPage(posts)}
-    ) newest
-    order by ${newestPage({ createdAt: sql`newest.created_at`, id: sql`newest.id` })}
-  ))`,
+  isOnPageAt({ placeIds: partIds, where: beforeCursor(posts) }),
 );
