@@ -133,7 +133,7 @@ test("a place opened from a link has a way back, and an unknown one says so", as
   await page.goto("/places/town:0");
   await expect(heading(page, "Not available")).toBeVisible();
   await button(page, "Back").click();
-  await expect(page).toHaveURL(/\/nearby$/);
+  await expect(heading(page, "Turn on location to see nearby")).toBeVisible();
 });
 
 async function composeFromTwoTowns(page) {

@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm";
 import type { Position } from "@wayflag/contract/geo";
 import { perDatabase, type Database } from "@/core/database";
-import { newestPage, PAGE_FETCH_SIZE, type TimeCursor } from "@/core/paging";
+import { PAGE_FETCH_SIZE, type TimeCursor } from "@/core/paging";
 import { places } from "@/modules/places/models";
 import {
   given,
@@ -13,7 +13,7 @@ import { postQuery } from "@/modules/posts/repository";
 import { isOnPageAt } from "./newest-posts";
 import { isPartOfWhole, visiblePostCounts, type Whole } from "./scope";
 
-export interface Surroundings extends Position, Whole {
+interface Surroundings extends Position, Whole {
   viewerId: string;
   radiusKm: number;
   /** Geohash prefixes that cover the circle. */
@@ -26,7 +26,7 @@ export interface Surroundings extends Position, Whole {
   fromPlaceId: string;
 }
 
-export interface PlaceAround extends ShownPlace {
+interface PlaceAround extends ShownPlace {
   distanceKm: number;
   postCount: number;
   isListed: boolean;

@@ -29,7 +29,7 @@ export interface Centre extends Position {
   placeId?: string;
 }
 
-export interface NearbyPage extends ListPage<Nearby["posts"][number]>, Omit<Nearby, "posts"> {
+interface NearbyPage extends ListPage<Nearby["posts"][number]>, Omit<Nearby, "posts"> {
   centre: Centre;
   radiusKm: RadiusKm;
 }

@@ -6,7 +6,7 @@ import { TOP_TIER } from "./indexing";
 
 export const MOST_RESULTS = 10;
 
-export interface Match extends ShownPlace {
+interface Match extends ShownPlace {
   score: number;
 }
 

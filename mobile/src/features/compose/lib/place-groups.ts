@@ -5,7 +5,7 @@ import type { DraftItem } from "@/features/drafts/lib/draft";
 /** Unnamed places are a kilometre wide, and one walk crosses several. */
 const ONE_WALK_KM = 10;
 
-export interface PlaceGroup {
+interface PlaceGroup {
   /** The place of the first item that has one, which is what its post would get. */
   place: Place;
   items: DraftItem[];

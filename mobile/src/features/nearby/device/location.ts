@@ -33,9 +33,12 @@ function freshFix(): Promise<LocationObject | null> {
 }
 
 /** To about 100 m, which is all that Nearby needs. It asks for permission only the first time. */
-export async function locateDevice(): Promise<DeviceLocation> {
+export async function locateDevice(onAsking?: () => void): Promise<DeviceLocation> {
   let { status } = await getForegroundPermissionsAsync();
-  if (status === "undetermined") ({ status } = await requestForegroundPermissionsAsync());
+  if (status === "undetermined") {
+    onAsking?.();
+    ({ status } = await requestForegroundPermissionsAsync());
+  }
   if (status !== "granted" || !(await hasServicesEnabledAsync())) return { state: "off" };
 
   const fix = (await freshFix()) ?? (await getLastKnownPositionAsync({ maxAge: OLDEST_USEFUL_MS }));

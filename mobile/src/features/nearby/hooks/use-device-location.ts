@@ -13,7 +13,10 @@ export function useDeviceLocation(): UseQueryResult<DeviceLocation> {
     queryKey: ["device-location"],
     async queryFn({ client, queryKey }): Promise<DeviceLocation> {
       const before = client.getQueryData<DeviceLocation>(queryKey);
-      const now = await locateDevice();
+      // A browser's question can go unanswered for ever, so search is offered meanwhile.
+      const now = await locateDevice(() =>
+        client.setQueryData<DeviceLocation>(queryKey, { state: "off" }),
+      );
       const hasStayed =
         before?.position &&
         now.position &&
