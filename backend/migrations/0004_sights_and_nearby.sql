@@ -57,7 +57,7 @@ BEGIN
 	-- An empty tally would still say where its author has been.
 	IF TG_OP <> 'INSERT' THEN
 		DELETE FROM author_tallies
-		WHERE (author_id, place_id) IN (SELECT author_id, place_id FROM removed)
+		WHERE author_id = ANY (ARRAY(SELECT DISTINCT author_id FROM removed))
 			AND public_posts = 0 AND other_posts = 0;
 	END IF;
 	RETURN NULL;
