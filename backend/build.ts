@@ -1,10 +1,24 @@
-import { rm } from "node:fs/promises";
+import { readdir, readFile, rm, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { promisify } from "node:util";
+import { brotliCompress, constants, gzip } from "node:zlib";
 import { build } from "esbuild";
 import manifest from "./package.json";
+import { WEB_APP_DIR } from "./src/folders";
+
+/** The server sends these copies as they are, so no request pays for compression. */
+async function precompress(path: string): Promise<void> {
+  const bytes = await readFile(path);
+  await writeFile(`${path}.gz`, await promisify(gzip)(bytes));
+  await writeFile(
+    `${path}.br`,
+    await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+  );
+}
 
 await rm("dist", { recursive: true, force: true });
 await build({
-  entryPoints: ["src/main.ts", "src/moderator.ts"],
+  entryPoints: ["src/main.ts", "src/worker.ts", "src/moderator.ts"],
   outdir: "dist",
   bundle: true,
   splitting: true,
@@ -15,3 +29,10 @@ await build({
   // Our own workspaces are TypeScript source, so they go into the bundle.
   external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith("@wayflag/")),
 });
+
+const webFiles = await readdir(WEB_APP_DIR, { recursive: true });
+await Promise.all(
+  webFiles
+    .filter((name) => /\.(js|wasm|ttf)$/.test(name))
+    .map((name) => precompress(join(WEB_APP_DIR, name))),
+);

@@ -23,7 +23,8 @@ const schema = z.object({
   WRITES_PER_MINUTE: count.default(1200),
   SIGN_INS_PER_MINUTE: count.default(300),
   PASSWORD_TRIES_PER_QUARTER_HOUR: count.default(10),
-  JOB_CONCURRENCY: count.default(2),
+  /** With 0, a server leaves the jobs to a worker that runs alone. */
+  JOB_CONCURRENCY: z.coerce.number().int().min(0).default(2),
   JOB_LEASE_SECONDS: count.default(45),
   FFMPEG_PATH: z.string().default("ffmpeg"),
   FFPROBE_PATH: z.string().default("ffprobe"),

@@ -48,7 +48,8 @@ export class Sockets {
   }
 
   async close(): Promise<void> {
-    await this.io.close();
+    // A worker that runs alone has no HTTP server, and so no engine to close.
+    await (this.io.engine ? this.io : this.io.sockets.adapter).close();
     await this.relay.close();
   }
 }

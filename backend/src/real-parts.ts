@@ -1,0 +1,16 @@
+import { readSettings } from "@/core/settings";
+import { smtpMailer } from "@/core/smtp";
+import { PLACES_DIR, WEB_APP_DIR } from "@/folders";
+import { atlasPlaces } from "@/modules/places/atlas-source";
+import type { Parts } from "@/parts";
+
+/** What the production entries hand in. */
+export async function realParts(): Promise<Parts> {
+  const settings = readSettings(process.env);
+  return {
+    settings,
+    mailer: smtpMailer(settings),
+    places: await atlasPlaces(PLACES_DIR),
+    webAppDir: WEB_APP_DIR,
+  };
+}
