@@ -71,8 +71,9 @@ test("a mistyped address is corrected, then confirmed", async ({ page, server, m
   await expect(shown(page, "Your email is confirmed")).toBeVisible();
 });
 
-test("a new password signs another browser out at once", async ({
+test("a forgotten password is replaced by code, which signs another browser out at once", async ({
   page,
+  server,
   member,
   anotherBrowser,
   watchdog,
@@ -85,7 +86,9 @@ test("a new password signs another browser out at once", async ({
   await page.getByLabel("New password").fill("something quite new");
   await button(page, "Save password").click();
   await expect(page.getByRole("alert")).toHaveText("Wrong password.");
-  await page.getByLabel("Current password").fill(member.password);
+  await button(page, "Forgot it? Use a code").click();
+  await button(page, "Email me a code").click();
+  await enterMailedCode(page, server, member.email);
   await button(page, "Save password").click();
   await expect(page.getByRole("heading", { name: "Settings" })).toBeVisible();
   await expect(button(other, "Sign in")).toBeVisible();
