@@ -121,8 +121,11 @@ test("a clip that is too long, and that the browser can't play, is trimmed and p
   });
 });
 
+/** ffmpeg runs at low priority, so on a busy machine it is the last to be served. */
+const AFTER_THE_JOB = { timeout: 90_000 };
+
 async function resendWithGoodClip(page, sendLabel) {
-  await button(page, /not sent/).click();
+  await button(page, /not sent/).click(AFTER_THE_JOB);
   await button(page, /2 items.*can't be decoded/).click();
   await button(sheet(page), /^Edit/).click();
   await button(page, "Remove item 2").click();
@@ -145,9 +148,9 @@ test("a clip that can't be decoded fails with the reason, and the draft keeps it
   watchdog.allow(/422/);
   await composeWith(page, [jpegFile(await makePhoto()), videoFile(await undecodableVideo())]);
   await button(page, "Publish").click();
-  await expect.poll(() => postsOf(member)).toMatchObject([{ status: "failed" }]);
+  await expect.poll(() => postsOf(member), AFTER_THE_JOB).toMatchObject([{ status: "failed" }]);
   await resendWithGoodClip(page, "Publish");
-  await expect.poll(() => postsOf(member)).toMatchObject(PHOTO_AND_CLIP);
+  await expect.poll(() => postsOf(member), AFTER_THE_JOB).toMatchObject(PHOTO_AND_CLIP);
 });
 
 test("a video can be added to a published post, and a bad one leaves the post up", async ({
@@ -164,9 +167,9 @@ test("a video can be added to a published post, and a bad one leaves the post up
   await button(page, "Save changes").click();
   await expect(button(page, "Post options")).toBeVisible();
   await button(page, "Back").click();
-  await expect(button(page, /not sent/)).toBeVisible();
+  await expect(button(page, /not sent/)).toBeVisible(AFTER_THE_JOB);
   expect((await server.guest.get("/feed")).data).toMatchObject([{ media: { length: 1 } }]);
 
   await resendWithGoodClip(page, "Save changes");
-  await expect.poll(() => postsOf(member)).toMatchObject(PHOTO_AND_CLIP);
+  await expect.poll(() => postsOf(member), AFTER_THE_JOB).toMatchObject(PHOTO_AND_CLIP);
 });
