@@ -1,9 +1,7 @@
 import { expect, it, vi } from "vitest";
-import { PATH_FIELD, takesBody } from "@wayflag/contract/endpoint";
-import { ERROR_STATUS } from "@wayflag/contract/errors";
 import { openSocket, say } from "@wayflag/test/people";
-import { makePhoto } from "@wayflag/test/photos";
 import { suiteServer } from "@wayflag/test/suite";
+import { attempt, entranceOf } from "./calls";
 import { ACTORS, TABLE } from "./table";
 import { buildWorld, SPOT } from "./world";
 
@@ -12,37 +10,6 @@ const sharedWorld = await buildWorld(server);
 
 /** Those who may not go first, so that they meet the thing before it is changed. */
 const TURNS = ["guest", "suspended", "blocked", "stranger", "moderator", "owner"];
-
-const entranceOf = (name) => name.split(",")[0];
-
-async function emit({ accessToken }, event, fields) {
-  const answer = await openSocket(server.url, accessToken).then(
-    (socket) => socket.emitWithAck(event, fields).finally(() => socket.close()),
-    ({ message: code }) => ({ error: { code } }),
-  );
-  return { status: answer.error ? ERROR_STATUS[answer.error.code] : 200, ...answer };
-}
-
-async function attempt(actor, entrance, fields = {}) {
-  const [method, pattern] = entrance.split(" ");
-  if (method === "EVENT") return emit(actor, pattern, fields);
-  if (pattern === "/v1/media/upload") return actor.upload(await makePhoto());
-
-  const hasBody = takesBody({ method });
-  const path = pattern.replace(PATH_FIELD, (_, name) => fields[name]);
-  const response = await fetch(
-    `${server.url}${path}?${hasBody ? "" : new URLSearchParams(fields)}`,
-    {
-      method,
-      headers: {
-        ...(actor.accessToken && { authorization: `Bearer ${actor.accessToken}` }),
-        ...(hasBody && { "content-type": "application/json" }),
-      },
-      body: hasBody ? JSON.stringify(fields) : undefined,
-    },
-  );
-  return { status: response.status, body: await response.text() };
-}
 
 it("has a row for every route and socket event, and for no other", () => {
   const served = server.entrances.filter((entrance) => !entrance.startsWith("HEAD"));
@@ -59,6 +26,7 @@ it.for(TABLE)("%s", async ([name, expected, fieldsFor, isApart]) => {
 
   for (const actor of TURNS) {
     const answer = await attempt(
+      server,
       world[actor],
       entranceOf(name),
       await fieldsFor?.(world, world[actor]),
