@@ -53,6 +53,8 @@ it.each([0, 1, 2, 3, 4, 5, 6, 7])(
     const [disk, power] = [new Map(), { writes: Infinity }];
     const dying = spaceOn(disk, power);
     for (const { fileKey } of items) await dying.files.save(fileKey, "data:,");
+    // As at start-up, so that only the split's own writes are counted.
+    await finishSplits(dying);
     const whole = await startDraft(dying, items);
     power.writes = writes;
     void splitDraft(dying, whole, [[a, d], [b], [c]]);
