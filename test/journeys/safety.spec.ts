@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "../support/journey";
 import { say, signUpModerator } from "../support/people";
-import { button, openTab, sheet, shown } from "../support/steps";
+import { KYOTO } from "../support/photos";
+import { button, fillSignIn, openTab, sheet, shown } from "../support/steps";
+import { writeTravelogue } from "../support/travelogues";
 
 const link = (page, name) => page.getByRole("link", { name });
 
@@ -93,4 +95,16 @@ test("reports reach a moderator, who dismisses, removes and suspends, and each i
   await button(sheet(desk), "Lift suspension").click();
   await expect(shown(desk, "Suspension lifted.")).toBeVisible();
   expect((await member.get(`/posts/${post.id}`)).data.commentCount).toBe(0);
+});
+
+test("a guest with a secret link signs in to report its travelogue", async ({ page, server }) => {
+  const [author, reader] = [await server.signUp(), await server.signUp()];
+  const { id } = await writeTravelogue(author, [KYOTO], { visibility: "private" });
+  await page.goto(`/t/${(await author.post(`/travelogues/${id}/link`)).data.token}`);
+  await button(page, "Report travelogue").click();
+  await fillSignIn(page, reader);
+  await button(page, "Someone's privacy").click();
+  await expect
+    .poll(() => server.sql("select target_id, reason from reports"))
+    .toEqual([{ target_id: id, reason: "privacy" }]);
 });

@@ -9,6 +9,7 @@ import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { Wordmark } from "@/components/Wordmark";
 import { PostsLoading } from "@/features/posts/components/PostCard";
+import { report } from "@/features/safety/usecases/report";
 import { isFinal } from "@/lib/api/failures";
 import { goToTab } from "@/lib/navigation";
 import { useLinkedTravelogue } from "../../queries";
@@ -41,7 +42,7 @@ export function LinkScreen({ token }: { token: string }): ReactNode {
       </Screen>
     );
 
-  const { author } = query.data;
+  const { id, author } = query.data;
   return (
     <Screen edges={["bottom"]}>
       <Reader
@@ -50,6 +51,11 @@ export function LinkScreen({ token }: { token: string }): ReactNode {
           <>
             <Wordmark />
             {toFeed}
+            <Button
+              label="Report travelogue"
+              look="link"
+              onPress={() => report({ kind: "travelogue", id, linkToken: token })}
+            />
           </>
         }
       >
