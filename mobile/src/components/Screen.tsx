@@ -14,11 +14,11 @@ interface Props {
 export function Screen({ children, edges = ["top", "bottom"] }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <SafeAreaView edges={edges} style={styles.page}>
+    <SafeAreaView edges={edges} style={styles.page}>
+      <KeyboardAvoidingView behavior="padding" style={styles.page}>
         {children}
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
   );
 }
 

@@ -3,7 +3,6 @@ import { useEffect, useMemo, useState, type ReactNode } from "react";
 import {
   Animated,
   KeyboardAvoidingView,
-  Modal,
   PanResponder,
   Platform,
   ScrollView,
@@ -14,6 +13,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN_WIDTH, GUTTER, PILL_RADIUS } from "@/constants/theme";
 import { themed } from "@/lib/theme";
 import { IconButton } from "./IconButton";
+import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 
 const RISES_FROM = 80;
@@ -54,13 +54,7 @@ export function Sheet({ title, onClose, pinned, children }: Props): ReactNode {
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay transparent label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.window, { paddingTop: insets.top + 28 }]}
@@ -89,7 +83,7 @@ export function Sheet({ title, onClose, pinned, children }: Props): ReactNode {
           <IconButton icon={X} label="Close" tone="quiet" onPress={onClose} style={styles.close} />
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -68,7 +68,8 @@ export function SliderThumb({
   return (
     <View
       accessible
-      role="slider"
+      // With role="slider", iOS wouldn't let VoiceOver move it.
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={label}
       aria-valuemin={min}

@@ -12,7 +12,6 @@ const FROM_TOP = 60;
 
 export function ToastHost(): ReactNode {
   const toast = useToast();
-  const { top } = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return;
@@ -20,6 +19,13 @@ export function ToastHost(): ReactNode {
     const timer = setTimeout(hideToast, 2500 + toast.text.length * 50 + (toast.action ? 3000 : 0));
     return () => clearTimeout(timer);
   }, [toast]);
+
+  return <Toast />;
+}
+
+export function Toast(): ReactNode {
+  const toast = useToast();
+  const { top } = useSafeAreaInsets();
 
   function act(): void {
     hideToast();

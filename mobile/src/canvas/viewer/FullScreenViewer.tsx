@@ -1,10 +1,11 @@
 import X from "lucide-react-native/icons/x";
 import { useState, type ReactNode } from "react";
-import { Modal, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { MediaItem } from "@wayflag/contract/media";
 import { Blackout } from "@/components/Blackout";
 import { IconButton } from "@/components/IconButton";
+import { Overlay } from "@/components/Overlay";
 import { SCHEMES } from "@/constants/theme";
 import { MediaPager } from "./MediaPager";
 import { ZoomablePhoto } from "./ZoomablePhoto";
@@ -22,12 +23,7 @@ export function FullScreenViewer({ photos, startAt, onClose }: Props): ReactNode
   const frame = { width, height: height - top - bottom };
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Full-screen photo"
-      onRequestClose={onClose}
-    >
+    <Overlay label="Full-screen photo" onClose={onClose}>
       <Blackout>
         <View style={[styles.viewer, { paddingTop: top }]}>
           <MediaPager
@@ -54,7 +50,7 @@ export function FullScreenViewer({ photos, startAt, onClose }: Props): ReactNode
           />
         </View>
       </Blackout>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { Modal } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Overlay } from "@/components/Overlay";
 import { phoneLibrary } from "../device/phone-library";
 import { usePickRequest } from "../usecases/pick-files";
 import { LibraryPicker } from "./LibraryPicker";
@@ -10,10 +10,10 @@ export function LibraryHost(): ReactNode {
   const request = usePickRequest();
   if (!request || !phoneLibrary) return null;
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={() => request.onDone([])}>
+    <Overlay label="Library" onClose={() => request.onDone([])}>
       <SafeAreaProvider>
         <LibraryPicker library={phoneLibrary} {...request} />
       </SafeAreaProvider>
-    </Modal>
+    </Overlay>
   );
 }

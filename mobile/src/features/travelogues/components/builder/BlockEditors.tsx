@@ -71,6 +71,7 @@ interface TextProps {
   block: DraftText;
   autoFocus: boolean;
   onFocus: () => void;
+  onBlur: () => void;
   onChange: (text: string) => void;
   onRemove: () => void;
 }

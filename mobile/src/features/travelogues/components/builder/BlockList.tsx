@@ -1,6 +1,13 @@
-import { FlashList } from "@shopify/flash-list";
-import { useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { LIMITS } from "@wayflag/contract/limits";
 import { TOO_MANY_BLOCKS } from "@wayflag/contract/travelogues";
 import { Button } from "@/components/Button";
@@ -57,6 +64,20 @@ interface Props {
 export function BlockList({ draft, header, onRetag }: Props): ReactNode {
   const { space } = useMember();
   const [justAddedId, setJustAddedId] = useState<string>();
+  const [focusedId, setFocusedId] = useState<string>();
+  const list = useRef<FlashListRef<BuilderRow>>(null);
+  const rows = rowsOf(draft.blocks);
+
+  // iOS leaves a text of several lines where it is, even under the keyboard.
+  const showFocused = useEffectEvent(() => {
+    const index = rows.findIndex(({ id }) => id === focusedId);
+    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+  });
+  useEffect(() => {
+    const subscription = Keyboard.addListener("keyboardDidShow", () => showFocused());
+    return () => subscription.remove();
+  }, []);
+
   const changeBlocks = (change: (blocks: DraftBlock[]) => DraftBlock[]): void =>
     toastFailure(
       changeTravelogueDraft(space, draft.id, ({ blocks }) => ({ blocks: change(blocks) })),
@@ -105,7 +126,11 @@ export function BlockList({ draft, header, onRetag }: Props): ReactNode {
           <TextEditor
             block={row}
             autoFocus={row.id === justAddedId}
-            onFocus={() => setJustAddedId(undefined)}
+            onFocus={() => {
+              setJustAddedId(undefined);
+              setFocusedId(row.id);
+            }}
+            onBlur={() => setFocusedId(undefined)}
             onChange={(text) =>
               changeBlocks((blocks) =>
                 blocks.map((block) => (block.id === row.id ? { ...row, text } : block)),
@@ -119,7 +144,8 @@ export function BlockList({ draft, header, onRetag }: Props): ReactNode {
 
   return (
     <FlashList
-      data={rowsOf(draft.blocks)}
+      ref={list}
+      data={rows}
       keyExtractor={({ id }) => id}
       getItemType={({ kind }) => kind}
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}

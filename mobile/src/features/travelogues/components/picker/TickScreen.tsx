@@ -11,6 +11,7 @@ import { TopBar } from "@/components/TopBar";
 import { GUTTER } from "@/constants/theme";
 import { useMember } from "@/lib/space/hooks";
 import { toastFailure } from "@/lib/toast";
+import { useBackButton } from "@/lib/use-back-button";
 import { formatCount } from "@/lib/wording";
 import type { Candidate } from "../../lib/candidates";
 import { suggestPhotos } from "../../lib/suggestion";
@@ -40,6 +41,7 @@ export function TickScreen({
     idsOf(startsWithSuggestion ? suggestPhotos(photos) : []),
   );
   const [prepared, setPrepared] = useState(0);
+  useBackButton(onBack);
   const taking = useMutation({
     async mutationFn() {
       const taken = await takePhotos(
