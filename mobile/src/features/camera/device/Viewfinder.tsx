@@ -6,6 +6,7 @@ import {
   useCameraDevices,
   useCameraPermission,
   useMicrophonePermission,
+  VisionCamera,
   type CameraRef,
   type PermissionState,
 } from "react-native-vision-camera";
@@ -30,6 +31,18 @@ function useAnswer(permission: PermissionState, needed: boolean): boolean | unde
   return hasPermission || asked ? hasPermission : undefined;
 }
 
+/** The library's own list is also empty while it loads. */
+function useHasNoCamera(): boolean {
+  const [hasNone, setHasNone] = useState(false);
+  useEffect(() => {
+    VisionCamera.createDeviceFactory().then(
+      ({ cameraDevices }) => setHasNone(cameraDevices.length === 0),
+      () => setHasNone(true),
+    );
+  }, []);
+  return hasNone;
+}
+
 export function Viewfinder({
   mode,
   facing,
@@ -43,6 +56,7 @@ export function Viewfinder({
   const hasSound = microphone === true;
   const devices = useCameraDevices();
   const device = useCameraDevice(facing) ?? devices[0];
+  const hasNoCamera = useHasNoCamera();
   const canFlip = new Set(devices.map(({ position }) => position)).size > 1;
   const { photos, videos, frames, screenIsSideways } = usePhoneOutputs(hasSound, onLuma);
   const [camera, setCamera] = useState<CameraRef | null>(null);
@@ -74,7 +88,7 @@ export function Viewfinder({
   function findTrouble(): Trouble | undefined {
     if (allowed === undefined) return undefined;
     if (!allowed) return "denied";
-    if (!device) return "missing";
+    if (!device) return hasNoCamera ? "missing" : undefined;
     return session === "broken" ? "busy" : undefined;
   }
   const trouble = findTrouble();

@@ -1,5 +1,5 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { Asset, requestPermissionsAsync } from "expo-media-library";
+import { Asset, getPermissionsAsync, requestPermissionsAsync } from "expo-media-library";
 import { Platform } from "react-native";
 import type {
   CameraDevice,
@@ -7,6 +7,7 @@ import type {
   CameraVideoOutput,
 } from "react-native-vision-camera";
 import { releaseTemporary } from "@/lib/device/files";
+import { askIfNeeded } from "@/lib/device/permission";
 import { showToast } from "@/lib/toast";
 import { MOST_EV } from "../lib/exposure";
 import { cropOf, type Framing } from "../lib/framing";
@@ -38,10 +39,19 @@ async function cropToFrame(uri: string, framing: Framing): Promise<string> {
   }
 }
 
+async function mayAddToLibrary(): Promise<boolean> {
+  // From Android 11 on that needs no permission, and a request would be for reading.
+  if (Platform.OS === "android" && Platform.Version >= 30) return true;
+  const { granted } = await askIfNeeded(
+    () => getPermissionsAsync(true),
+    () => requestPermissionsAsync(true),
+  );
+  return granted;
+}
+
 async function moveToLibrary(uri: string): Promise<void> {
   try {
-    const { granted } = await requestPermissionsAsync(true);
-    if (granted) await Asset.create(uri);
+    if (await mayAddToLibrary()) await Asset.create(uri);
   } catch {
     showToast("The original couldn't be saved to your library.");
   } finally {

@@ -1,9 +1,11 @@
 import {
   Accuracy,
+  getForegroundPermissionsAsync,
   requestForegroundPermissionsAsync,
   watchPositionAsync,
   type LocationSubscription,
 } from "expo-location";
+import { askIfNeeded } from "@/lib/device/permission";
 import type { WatchPosition } from "../lib/locator";
 
 /** A phone first hands over the last fix that it had, which can be from before a flight. */
@@ -13,7 +15,10 @@ export const watchPosition: WatchPosition = (onFix, onDenied) => {
   let wanted = true;
 
   async function subscribe(): Promise<LocationSubscription> {
-    const { granted } = await requestForegroundPermissionsAsync();
+    const { granted } = await askIfNeeded(
+      getForegroundPermissionsAsync,
+      requestForegroundPermissionsAsync,
+    );
     if (!granted) throw new Error("Location is denied");
     return watchPositionAsync(
       { accuracy: Accuracy.High, distanceInterval: 0, mayShowUserSettingsDialog: false },

@@ -15,7 +15,7 @@ import { TickMark } from "@/components/TickMark";
 import { TopBar } from "@/components/TopBar";
 import { VideoTag } from "@/components/VideoTag";
 import { GRID_GAP, GUTTER } from "@/constants/theme";
-import { openSystemPicker } from "../device/system-picker";
+import { toastFailure } from "@/lib/toast";
 import type { LibraryAsset, PhoneLibrary } from "../lib/types";
 import { useLibraryAccess, useLibraryAssets } from "../queries";
 import type { PickRequest } from "../usecases/pick-files";
@@ -30,10 +30,6 @@ export function LibraryPicker({
   const assets = useLibraryAssets(library, access === "all" || access === "limited", kinds);
   const [chosen, setChosen] = useState<LibraryAsset[]>([]);
 
-  const systemPicker = useMutation({
-    mutationFn: () => openSystemPicker(limit, kinds),
-    onSuccess: (files) => onDone(files),
-  });
   const opening = useMutation({
     mutationFn: () =>
       Promise.all(
@@ -91,7 +87,8 @@ export function LibraryPicker({
         <Button
           label="Let Wayflag see more of your library"
           look="link"
-          onPress={() => void library.widenAccess()}
+          // Android tells no one that the selection has changed.
+          onPress={() => toastFailure(library.widenAccess().then(assets.refresh))}
         />
       )}
       {access === "none" ? (
@@ -100,7 +97,7 @@ export function LibraryPicker({
           title="Wayflag can't see your library"
           message="You can still choose photos one time. Allow access in Settings to browse by date and have places filled in."
         >
-          <Button label={`Choose ${kinds}`} onPress={() => systemPicker.mutate()} />
+          <Button label={`Choose ${kinds}`} onPress={() => onDone("system picker")} />
           <Button
             label="Open Settings"
             look="quiet"

@@ -1,8 +1,10 @@
-import { File } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
+import { copyAsync } from "expo-file-system/legacy";
 import {
   addListener,
   Asset,
   AssetField,
+  getPermissionsAsync,
   MediaType,
   presentPermissionsPicker,
   Query,
@@ -11,6 +13,8 @@ import {
 import { getAssetInfoAsync } from "expo-media-library/legacy";
 import { Platform } from "react-native";
 import { knownPosition, type Position } from "@wayflag/contract/geo";
+import { askIfNeeded } from "@/lib/device/permission";
+import { newId } from "@/lib/ids";
 import type { LibraryAsset, PhoneLibrary } from "../lib/types";
 
 async function positionOf({ id }: LibraryAsset): Promise<Position | null> {
@@ -23,9 +27,30 @@ async function positionOf({ id }: LibraryAsset): Promise<Position | null> {
   return knownPosition({ lat: location?.latitude, lng: location?.longitude });
 }
 
+let copies: Directory | undefined;
+
+/** The copies that the last run of the app made are removed. */
+function emptyFolder(): Directory {
+  const folder = new Directory(Paths.cache, "library");
+  if (folder.exists) folder.delete();
+  folder.create();
+  return folder;
+}
+
+async function readableUriOf({ id, name }: LibraryAsset): Promise<string> {
+  if (Platform.OS === "android") return new Asset(id).getUri();
+  // iOS gives a path outside the app's sandbox. A copy also has the edits, and comes from iCloud.
+  const { uri } = new File((copies ??= emptyFolder()), newId() + Paths.extname(name));
+  await copyAsync({ from: id, to: uri });
+  return uri;
+}
+
 export const phoneLibrary: PhoneLibrary | null = {
   async requestAccess() {
-    const { granted, accessPrivileges } = await requestPermissionsAsync(false, ["photo", "video"]);
+    const { granted, accessPrivileges } = await askIfNeeded(
+      () => getPermissionsAsync(false, ["photo", "video"]),
+      () => requestPermissionsAsync(false, ["photo", "video"]),
+    );
     return accessPrivileges ?? (granted ? "all" : "none");
   },
 
@@ -38,6 +63,8 @@ export const phoneLibrary: PhoneLibrary | null = {
         kinds === "photos" ? [MediaType.IMAGE] : [MediaType.IMAGE, MediaType.VIDEO],
       )
       .orderBy({ key: AssetField.CREATION_TIME, ascending: false })
+      // Android has no capture time for most downloads, and pages need one order.
+      .orderBy({ key: AssetField.MODIFICATION_TIME, ascending: false })
       .offset(offset)
       .limit(count)
       .exeForMetadata();
@@ -52,7 +79,7 @@ export const phoneLibrary: PhoneLibrary | null = {
   positionOf,
 
   async open(asset) {
-    const uri = await new Asset(asset.id).getUri();
+    const uri = await readableUriOf(asset);
     return {
       uri,
       name: asset.name,

@@ -21,6 +21,16 @@ interface Zoned {
   offsetMinutes: number;
 }
 
+/** A phone knows only the zones of its own system, which can be years older than our table. */
+const FORMER_ZONES: Record<string, string> = {
+  "America/Ciudad_Juarez": "America/Denver",
+  "America/Coyhaique": "America/Punta_Arenas",
+  "America/Nuuk": "America/Godthab",
+  "Asia/Kolkata": "Asia/Calcutta",
+  "Europe/Kyiv": "Europe/Kiev",
+  "Pacific/Kanton": "Pacific/Enderbury",
+};
+
 const zoneClocks = new Map<string | undefined, Intl.DateTimeFormat>();
 
 /** With no zone, the device's. Hermes can't format an offset, so it is worked out from the clock. */
@@ -61,10 +71,19 @@ function inZone(capture: RecordedCapture, zone: string | undefined): Zoned {
     : withOffset(capture, offsetIn(zone, guess.instantMs));
 }
 
+function inKnownZone(capture: RecordedCapture, zone: string): Zoned | null {
+  try {
+    return inZone(capture, zone);
+  } catch {
+    const former = FORMER_ZONES[zone];
+    return former ? inKnownZone(capture, former) : null;
+  }
+}
+
 function byItself(capture: RecordedCapture): Zoned | null {
   const { offsetMinutes, position } = capture;
   if (offsetMinutes !== null) return withOffset(capture, offsetMinutes);
-  return position && inZone(capture, zoneAt(position.lat, position.lng));
+  return position && inKnownZone(capture, zoneAt(position.lat, position.lng));
 }
 
 function byNeighbour(capture: RecordedCapture, timeline: Zoned[]): Zoned | undefined {

@@ -1,12 +1,15 @@
 import { create } from "zustand";
+import { overlaysGone } from "@/lib/overlay-turns";
 import { phoneLibrary } from "../device/phone-library";
 import { openSystemPicker } from "../device/system-picker";
 import type { MediaKinds, PickedFile } from "../lib/types";
 
+type Answer = PickedFile[] | "system picker";
+
 export interface PickRequest {
   limit: number;
   kinds: MediaKinds;
-  onDone: (files: PickedFile[]) => void;
+  onDone: (answer: Answer) => void;
 }
 
 /** Set while our own grid is open. */
@@ -18,9 +21,12 @@ export async function pickFiles(
   kinds: MediaKinds = "photos",
 ): Promise<PickedFile[]> {
   if (!phoneLibrary) return openSystemPicker(limit, kinds);
-  const files = await new Promise<PickedFile[]>((onDone) =>
+  const answer = await new Promise<Answer>((onDone) =>
     usePickRequest.setState({ limit, kinds, onDone }, true),
   );
   usePickRequest.setState(null, true);
-  return files;
+  if (answer !== "system picker") return answer;
+  // The grid goes first: iOS couldn't close it while the picker over it is still sliding away.
+  await overlaysGone();
+  return openSystemPicker(limit, kinds);
 }

@@ -13,6 +13,7 @@ jest.mock("react-native-vision-camera", () => {
   const { useImperativeHandle } = jest.requireActual("react");
   return {
     CommonResolutions: {},
+    VisionCamera: { createDeviceFactory: async () => ({ cameraDevices: mockPhone.devices }) },
     useCameraPermission: () => mockPhone.cameraPermission,
     useMicrophonePermission: () => mockPhone.microphonePermission,
     useCameraDevices: () => mockPhone.devices,
@@ -40,11 +41,12 @@ jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: () => mockPhone.manipulator },
 }));
 jest.mock("expo-media-library", () => ({
-  requestPermissionsAsync: async () => ({ granted: true }),
+  getPermissionsAsync: async () => ({ granted: true }),
   Asset: { create: jest.fn() },
 }));
 jest.mock("expo-location", () => ({
   Accuracy: {},
+  getForegroundPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
   requestForegroundPermissionsAsync: async () => ({ granted: mockPhone.gps.allowed }),
   watchPositionAsync: async (_, report) => Object.assign(mockPhone.gps, { report }),
 }));

@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { KYOTO, makePhoto, quarters } from "@wayflag/test/photos";
 import { settleCaptureTimes } from "../capture-times";
 import { readPhotoCapture } from "../photo-tags";
@@ -77,6 +77,25 @@ describe("a photo's time", () => {
       { taken: "2026:04:03 10:10:00", offset: "+09:00" },
     );
     expect(times[1]).toBe("2026-04-03T10:05:00.000+09:00");
+  });
+
+  it("manages on a phone that doesn't know a zone's name", async () => {
+    const { DateTimeFormat } = Intl;
+    const older = vi.spyOn(Intl, "DateTimeFormat").mockImplementation(function (locale, options) {
+      if (/Kolkata|Etc/.test(options.timeZone)) throw new RangeError("Invalid timezone name!");
+      return new DateTimeFormat(locale, options);
+    });
+    onTestFinished(() => older.mockRestore());
+    const [agra, atSea] = [
+      { lat: 27.175, lng: 78.042 },
+      { lat: 10, lng: 62 },
+    ];
+    expect(
+      await timesOf(
+        { taken: "2026:04:03 10:00:00", at: agra },
+        { taken: "2026:04:04 10:00:00", at: atSea },
+      ),
+    ).toEqual(["2026-04-03T10:00:00.000+05:30", "2026-04-04T10:00:00.000+05:30"]);
   });
 
   it("takes the device's zone when no neighbour is near in time", async () => {
