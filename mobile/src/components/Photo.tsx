@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import type { MediaItem } from "@wayflag/contract/media";
 import { useOnline } from "@/lib/connection";
 
-interface Props extends Pick<ImageProps, "style" | "contentFit"> {
+interface Props extends Pick<ImageProps, "style" | "contentFit" | "cachePolicy"> {
   item: MediaItem;
   /** 360 px for grids, 1080 px for the feed, or the whole photo. A video shows its poster. */
   size: "thumbnail" | "preview" | "full";
@@ -19,6 +19,7 @@ export function Photo({
   label = "",
   contentFit = "cover",
   style = StyleSheet.absoluteFill,
+  cachePolicy,
 }: Props): ReactNode {
   const online = useOnline();
   const [failedUri, setFailedUri] = useState<string>();
@@ -36,6 +37,7 @@ export function Photo({
       // A private file's URL changes every half hour; its picture doesn't.
       source={waitsForConnection || waitsForPoster ? null : { uri, cacheKey: `${item.id}.${size}` }}
       placeholder={item.thumbhash ? { thumbhash: item.thumbhash } : null}
+      cachePolicy={cachePolicy}
       recyclingKey={item.id}
       contentFit={contentFit}
       placeholderContentFit={contentFit}

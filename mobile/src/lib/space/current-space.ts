@@ -1,4 +1,5 @@
 import { focusManager } from "@tanstack/react-query";
+import { Image } from "expo-image";
 import { create } from "zustand";
 import type { ApiClient } from "@/lib/api/client";
 import { connectApi, guestApi } from "@/lib/api/connect";
@@ -22,6 +23,12 @@ export function currentApi(): ApiClient {
   return useCurrentSpace.getState()?.api ?? guestApi;
 }
 
+function forgetWhatWasSeen(memberId: string): void {
+  forgetCacheOf(memberId);
+  // A phone keeps pictures on its disk, private ones too.
+  void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
+
 /** Keeps the space and the cache in step with who is signed in. `onOpen` starts the features. */
 export function followSignIn(onOpen: (space: MemberSpace) => void): void {
   let stopKeepingCache: (() => void) | undefined;
@@ -30,7 +37,7 @@ export function followSignIn(onOpen: (space: MemberSpace) => void): void {
     const leaving = useCurrentSpace.getState();
     leaving?.close();
     stopKeepingCache?.();
-    if (leaving) forgetCacheOf(leaving.memberId);
+    if (leaving) forgetWhatWasSeen(leaving.memberId);
     queryClient.clear();
     stopKeepingCache = keepCacheFor(memberId ?? "guest");
 

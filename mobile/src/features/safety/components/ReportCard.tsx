@@ -29,7 +29,7 @@ function Exhibit({ item, number }: { item: MediaItem; number: number }): ReactNo
       onPress={() => void Linking.openURL(item.url)}
       style={[styles.exhibit, { aspectRatio: item.width / item.height }]}
     >
-      <Photo item={item} size="preview" />
+      <Photo item={item} size="preview" cachePolicy="memory" />
       {item.type === "video" && <PhotoTag icon={Play} label="Play" />}
     </Tap>
   );

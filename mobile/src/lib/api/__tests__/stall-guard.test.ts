@@ -7,7 +7,7 @@ function upload(msBeforeStep) {
   const clock = handClock();
   async function sendFile({ signal, onProgress }) {
     for (let step = 1; step <= 100; step++) {
-      clock.advance(msBeforeStep(step));
+      for (const ms of [msBeforeStep(step)].flat()) clock.advance(ms);
       if (signal.aborted) return "cut";
       onProgress(step * 50_000, 5_000_000);
     }
@@ -28,4 +28,11 @@ it.each([
   [30_000, "cut"],
 ])("after a pause of %i ms the file is %s", async (pause, outcome) => {
   expect(await upload((step) => (step === 50 ? pause : 1000))).toBe(outcome);
+});
+
+it.each([
+  [1000, "sent"],
+  [30_000, "cut"],
+])("after the app was suspended and %i ms more, the file is %s", async (pause, outcome) => {
+  expect(await upload((step) => (step === 50 ? [600_000, pause] : 1000))).toBe(outcome);
 });
