@@ -8,12 +8,16 @@ const MOBILE_DIR = fileURLToPath(new URL("../mobile", import.meta.url));
 
 export const EXPO_PORT = Number(process.env.EXPO_PORT || 8081);
 
-/** The address at which a phone on the same network reaches this computer. */
+/** Containers, virtual machines and VPNs, whose addresses a phone can't reach. */
+const VIRTUAL_ADAPTER =
+  /^(docker|br-|bridge|veth|virbr|vbox|virtualbox|vm|u?tun|tap|wg|tailscale|zt)/i;
+
+/** Where a phone on the same network reaches this computer. Expo's own setting overrides the guess. */
 export function lanAddress(): string {
-  const addresses = Object.values(networkInterfaces()).flatMap((entries = []) => entries);
-  return (
-    addresses.find(({ family, internal }) => family === "IPv4" && !internal)?.address ?? "localhost"
-  );
+  const physical = Object.entries(networkInterfaces())
+    .flatMap(([name, addresses = []]) => (VIRTUAL_ADAPTER.test(name) ? [] : addresses))
+    .find(({ family, internal }) => family === "IPv4" && !internal);
+  return process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? physical?.address ?? "localhost";
 }
 
 export function startExpo(apiPort: number): { close(): Promise<void> } {
