@@ -85,6 +85,11 @@ export default defineConfig(
     },
   },
   {
+    // These tests restart the app, and so load each module anew.
+    files: ["mobile/src/__tests__/**"],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+  {
     files: SHIPPED,
     ignores: TESTS,
     rules: {
