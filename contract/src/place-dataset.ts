@@ -52,7 +52,8 @@ export function foldName(name: string): string {
   return name
     .normalize("NFKD")
     .toLowerCase()
-    .replace(/[\u0300-\u036f'‘’ʻ.]/g, "")
+    .replace(/[\u0300-\u036f'‘’ʻʼ`.\u00ad\u200b\u2060]/g, "")
+    .replaceAll("&", " and ")
     .replace(/[øłđðıßæœþħ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, " ")
     .trim()

@@ -1,7 +1,11 @@
 import { countryNames } from "@wayflag/contract/countries";
 import { foldName, type PlaceRecord } from "@wayflag/contract/place-dataset";
+import { soundOf } from "./sound";
 
 export const TOP_TIER = 9;
+
+/** People guess at the spelling of places that they have heard of. */
+const HEARD_OF_IMPORTANCE = 5.5;
 
 interface Scores {
   whole: number;
@@ -40,6 +44,7 @@ export function indexedNames(place: PlaceRecord): IndexedName[] {
   for (const name of [own, respelt]) add(name, ownName(importance));
   for (const name of place.otherNames) add(foldName(name), otherName(importance));
   for (const area of place.highlightOf ?? []) add(foldName(area.name), ownName(area.importance));
+  if (importance >= HEARD_OF_IMPORTANCE) add(soundOf(own), { whole: importance, begun: 0 });
   return [...names.values()];
 }
 

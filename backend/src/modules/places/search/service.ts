@@ -4,6 +4,7 @@ import type { Place } from "@wayflag/contract/places";
 import type { Database } from "@/core/database";
 import { placeView } from "../views";
 import { findByMisspelling, findByName, MOST_RESULTS, type Misspelling } from "./repository";
+import { soundOf } from "./sound";
 
 /** About what a village scores for its whole name. Below it, a slip of the finger is likelier. */
 const CONVINCING_SCORE = 6;
@@ -27,7 +28,7 @@ function readingsOf(folded: string): { names: string[]; patterns: string[] } {
 
 /** Allows one wrong, missing or extra letter, or one swapped pair, in the part before any comma. */
 function misspellingOf(typed: string): Misspelling | null {
-  const [name = "", ...qualifiers] = typed.split(",").map(foldName);
+  const [name = "", ...qualifiers] = typed.split(/[,，、،]/).map(foldName);
   const letters = [...name];
   const { length } = letters;
   if (length < CORRECTED_LENGTHS.shortest || length > CORRECTED_LENGTHS.longest) return null;
@@ -68,6 +69,11 @@ export async function searchByName(
   const matches = await findByName(db, { ...readingsOf(folded), start: folded, ...near });
   const misspelling = (matches[0]?.score ?? 0) < CONVINCING_SCORE && misspellingOf(typed);
   if (misspelling) matches.push(...(await findByMisspelling(db, { ...misspelling, ...near })));
+  const sound = matches.length === 0 && soundOf(folded);
+  if (sound)
+    matches.push(
+      ...(await findByName(db, { names: [sound], patterns: ["%"], start: `${sound} `, ...near })),
+    );
 
   return matches
     .sort((a, b) => b.score - a.score)
