@@ -108,6 +108,14 @@ export const uploadMedia = endpoint({
   data: z.object({ storageKey: z.string() }),
 });
 
+export const getOwnItem = endpoint({
+  method: "GET",
+  path: "/me/media/:id",
+  summary: "One of your own photos or videos, with newly signed URLs",
+  input: byId,
+  data: mediaItem,
+});
+
 export const getMediaSupport = endpoint({
   method: "GET",
   path: "/media/support",

@@ -202,6 +202,7 @@ export const TABLE = [
     ({ token, privatePost }) => ({ token, ...photoOf(privatePost) }),
   ],
   ["GET /v1/me/photos", MEMBERS],
+  ["GET /v1/me/media/:id", SECRET, ({ post }) => ({ id: post.media[0].id })],
   ["GET /v1/posts/:id/travelogues", MEMBERS, the("privatePost")],
 
   ...["POST /v1/messages", "EVENT message:send"].flatMap((road) => [

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { byId, recordId } from "@wayflag/contract/endpoint";
-import { rendition } from "@wayflag/contract/media";
+import { getOwnItem, rendition } from "@wayflag/contract/media";
 import {
   byToken,
   createTravelogue,
@@ -20,6 +20,7 @@ import type { Api } from "@/http/api";
 import { findPhotoUses } from "./blocks/repository";
 import { flagPlace } from "./flags";
 import { endLink, ensureLink, locateLinkedFile, previewLinked, readLinked } from "./links";
+import { readOwnItem } from "./own-item/service";
 import { readPostedPhotos } from "./posted-photos/service";
 import { locateTravelogueFile, readMemberTravelogues, requireTravelogue } from "./reading";
 import { changeTravelogue, makeTravelogue, removeOwnTravelogue } from "./writing";
@@ -42,6 +43,7 @@ export function travelogueRoutes(api: Api, context: Context): void {
   );
 
   api.serve(getPostedPhotos, ({ cursor }, caller) => readPostedPhotos(context, cursor, caller));
+  api.serve(getOwnItem, ({ id }, caller) => readOwnItem(context, id, caller));
   api.serve(getPhotoUses, ({ id }, { viewer }) => findPhotoUses(context.db, id, viewer.memberId));
   api.serve(plantFlag, (input, caller) => flagPlace(context, input, caller));
 
