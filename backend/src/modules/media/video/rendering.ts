@@ -1,4 +1,4 @@
-import { rm } from "node:fs/promises";
+import { open, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { Refusal } from "@wayflag/contract/errors";
 import type { Rendition } from "@wayflag/contract/media";
@@ -36,6 +36,9 @@ async function render(context: Context, tools: VideoTools, item: ItemRow): Promi
       return renderPicture(still, folder);
     });
     await rm(served("full.jpg"));
+    // Once the post is published, this is the only copy, so it must outlast a power cut.
+    const video = await open(served("video.mp4"), "r+");
+    await video.sync().finally(() => video.close());
     const { ownerId } = item;
     const storageKey = await keepUpload(context, folder, { ownerId, type: "video", ...poster });
     return { ...poster, storageKey, durationMs: plan.durationMs };
