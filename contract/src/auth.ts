@@ -3,8 +3,10 @@ import { endpoint, noData, noInput } from "./endpoint";
 import { LIMITS } from "./limits";
 import { displayName, profile } from "./members";
 
+/** An East Asian keyboard types a full-width @, and a pasted address can hold invisible marks. */
 export const email = z
   .string()
+  .overwrite((typed) => typed.normalize("NFKC").replace(/\p{Cf}/gu, ""))
   .trim()
   .toLowerCase()
   .max(254, { error: "This email address is too long.", abort: true })
@@ -23,9 +25,20 @@ export const newPassword = password.min(
   `Use at least ${LIMITS.passwordMin} characters.`,
 );
 
+/** Number pads type their own script's digits. Its zero ends in hex 6 if Indic, and else in 0. */
+function westernDigit(digit: string): string {
+  const point = digit.charCodeAt(0);
+  return String((point >= 0x966 && point <= 0xdef ? point - 6 : point) % 16);
+}
+
 export const signInCode = z
   .string()
-  .overwrite((typed) => typed.normalize("NFKC").replace(/\D/g, ""))
+  .overwrite((typed) =>
+    typed
+      .normalize("NFKC")
+      .replace(/\p{Nd}/gu, westernDigit)
+      .replace(/\D/g, ""),
+  )
   .length(6, "Enter the six digits from the email.");
 
 export const account = profile.extend({

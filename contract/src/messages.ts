@@ -41,7 +41,11 @@ export const sendMessage = endpoint({
     .object({
       id: recordId,
       recipientId: recordId,
-      text: messageText.nullish(),
+      text: z
+        .string()
+        .transform((typed) => typed || null)
+        .pipe(messageText.nullable())
+        .nullish(),
       postId: recordId.nullish(),
     })
     .refine(({ text, postId }) => text || postId, { error: NOTHING_TO_SEND, path: ["text"] }),
@@ -87,7 +91,7 @@ export const getInbox = endpoint({
   data: inbox,
 });
 
-/** Socket.IO. A client connects with `auth: { token }`, which is its access token. */
+/** Socket.IO. A client gives its access token as `auth: { token }` or as a bearer header. */
 export interface ServerEvents {
   "message:new": (message: Message) => void;
   "conversation:update": (update: ConversationState & { removedMessageId?: string }) => void;

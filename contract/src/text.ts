@@ -6,10 +6,12 @@ const CODE_UNITS_PER_CHARACTER = 32;
 
 /** Control characters and halves of surrogate pairs, some of which PostgreSQL cannot store. */
 const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}]/gu;
+/** Word processors and notes apps have line breaks of their own. */
+const LINE_BREAK = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 
 function tidy(typed: string): string {
-  return typed.replace(/\r\n?/g, "\n").replace(UNPRINTABLE, "").trim();
+  return typed.replace(LINE_BREAK, "\n").replace(UNPRINTABLE, "").trim();
 }
 
 /** Characters as people see them: a family emoji is one. */

@@ -29,6 +29,7 @@ export class Sockets {
     this.io = new Server({
       adapter: this.relay.adapter,
       allowRequest: (_, decide) => decide(null, this.relay.isHearing()),
+      cors: { origin: "*" },
       maxHttpBufferSize: MOST_EVENT_BYTES,
       serveClient: false,
     });

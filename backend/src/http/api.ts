@@ -30,6 +30,10 @@ export function signInRequired(): Refusal {
   return new Refusal("sign_in_required", "Sign in to do this.");
 }
 
+export function bearerTokenIn(authorization = ""): string | undefined {
+  return /^Bearer (.+)$/i.exec(authorization)?.[1];
+}
+
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   given: unknown,
@@ -87,13 +91,14 @@ export class Api {
     });
   }
 
-  /** For guests too. */
+  /** For guests too. The rate limit is that of the method `limitedAs`. */
   serveOpen<Input extends z.ZodObject, Data extends z.ZodType>(
     endpoint: Endpoint<Input, Data>,
     handle: (input: z.output<Input>, visitor: Visitor) => Answer<Data>,
+    { limitedAs = endpoint.method }: { limitedAs?: Endpoint["method"] } = {},
   ): void {
     this.add({ ...endpoint, open: true }, async (request) => {
-      await this.limit(request, null);
+      await this.limit({ method: limitedAs, ip: request.ip }, null);
       const visitor: Visitor = {
         origin: this.originOf(request),
         ip: request.ip,
@@ -159,7 +164,7 @@ export class Api {
   }
 
   private async identify({ headers }: FastifyRequest): Promise<Viewer | null> {
-    const [, accessToken] = /^Bearer (.+)$/i.exec(headers.authorization ?? "") ?? [];
+    const accessToken = bearerTokenIn(headers.authorization);
     return accessToken ? this.authenticate(accessToken) : null;
   }
 

@@ -77,6 +77,13 @@ export async function createApp(
     done();
   });
 
+  // Many clients name a content type on every call, and Fastify refuses one that has no body.
+  app.addHook("onRequest", ({ raw: { headers } }, _, done) => {
+    const hasBody = headers["transfer-encoding"] || Number(headers["content-length"]) > 0;
+    if (!hasBody) delete headers["content-type"];
+    done();
+  });
+
   app.setErrorHandler(sendFailure);
   await addWebApp(app, webAppDir);
   return app;

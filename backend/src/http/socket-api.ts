@@ -6,16 +6,16 @@ import type { Failure } from "@wayflag/contract/errors";
 import type { ClientEvents } from "@wayflag/contract/messages";
 import type { Context, Viewer } from "@/core/context";
 import type { MemberSocket } from "@/core/sockets";
-import { envelope, parseInput, signInRequired } from "./api";
+import { bearerTokenIn, envelope, parseInput, signInRequired } from "./api";
 import { refusalFor } from "./errors";
 import { createRequestLimits, type RequestLimits } from "./rate-limits";
 
 type EventHandler = (socket: MemberSocket, sent: unknown) => Promise<object>;
 
 function tokenOf({ handshake }: MemberSocket): string {
-  const token: unknown = handshake.auth.token;
+  const token: unknown = handshake.auth.token ?? handshake.headers.authorization;
   if (typeof token !== "string") throw signInRequired();
-  return token;
+  return bearerTokenIn(token) ?? token;
 }
 
 /** Gives socket events the bearer check, rate limits, input and envelope that HTTP calls have. */

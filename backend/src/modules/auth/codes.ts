@@ -1,21 +1,30 @@
 import { randomInt } from "node:crypto";
 import { Refusal } from "@wayflag/contract/errors";
 import { sharedAllowance } from "@/core/allowance";
-import type { Context } from "@/core/context";
+import type { Context, Viewer } from "@/core/context";
+import type { Queries } from "@/core/database";
 import { sameSignature, sign } from "@/core/signing";
-import { deleteCode, saveCode, spendCodeTry } from "./repository";
+import { deleteCode, findAccount, saveCode, spendCodeTry } from "./repository";
 
 const CODE_MINUTES = 10;
 const TRIES_PER_CODE = 5;
 const CODES_SENT = { points: 5, seconds: 3600, unit: "codes an hour" };
 const WRONG_TRIES = { points: 20, seconds: 86_400, unit: "wrong codes a day" };
 
+/** Anyone can use up an address's allowances, so its signed-in devices have a set of their own. */
+async function allowanceKey(db: Queries, email: string, viewer: Viewer | null): Promise<string> {
+  const own = viewer && (await findAccount(db, { memberId: viewer.memberId }));
+  return own?.credentials.email === email ? `${email} signed in` : email;
+}
+
 export async function mailCode(
   { db, settings, mailer, log }: Context,
   email: string,
+  viewer: Viewer | null,
 ): Promise<void> {
+  const key = await allowanceKey(db, email, viewer);
   const sent = sharedAllowance(db, CODES_SENT);
-  await sent.spend(email);
+  await sent.spend(key);
   const code = String(randomInt(1_000_000)).padStart(6, "0");
   await saveCode(db, {
     email,
@@ -31,7 +40,7 @@ export async function mailCode(
     });
   } catch (err) {
     log.error({ err }, "mail could not be sent");
-    await sent.refund(email);
+    await sent.refund(key);
     throw new Refusal("mail_unavailable", "We can't send email right now. Try again soon.");
   }
 }
@@ -41,10 +50,12 @@ export async function redeemCode(
   { db, settings }: Context,
   email: string,
   code: string,
+  viewer: Viewer | null,
 ): Promise<void> {
+  const key = await allowanceKey(db, email, viewer);
   // Paid for in advance, so that guesses sent together can't pass the cap.
   const wrongTries = sharedAllowance(db, WRONG_TRIES);
-  await wrongTries.spend(email);
+  await wrongTries.spend(key);
   const expected = await spendCodeTry(db, email);
   const isRight =
     expected !== undefined && sameSignature(sign(settings, "sign-in code", email, code), expected);
@@ -54,5 +65,5 @@ export async function redeemCode(
       : "Wrong code, or it has expired. Ask for a new one.";
     throw new Refusal("wrong_code", message, { code: message });
   }
-  await wrongTries.refund(email);
+  await wrongTries.refund(key);
 }

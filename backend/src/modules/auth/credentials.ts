@@ -32,7 +32,7 @@ export async function checkProof(
 ): Promise<void> {
   const { email } = (await holdAccount(context.db, viewer)).credentials;
   if (code) {
-    await redeemCode(context, email, code);
+    await redeemCode(context, email, code, viewer);
     await markEmailConfirmed(context.db, viewer.memberId, email);
   } else if (password) {
     await checkPassword(context, { email, password, ip }, "Wrong password.");

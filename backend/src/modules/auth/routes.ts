@@ -18,19 +18,26 @@ import { checkProof, replaceEmail, replacePassword } from "./credentials";
 import { readAccount, signInWithCode, signInWithPassword, signUpWithPassword } from "./service";
 import { closeOtherSessions, closeSession, renewAccess } from "./sessions";
 
+/** A refresh token can't be guessed, and others' sign-ins from a hotel's one IP must not stop it. */
+const NO_SIGN_IN = { limitedAs: "GET" } as const;
+
 export function authRoutes(api: Api, context: Context): void {
   api.serveOpen(signUp, (input, { origin }) => signUpWithPassword(context, input, origin));
   api.serveOpen(logIn, (input, { origin, ip }) =>
     signInWithPassword(context, { ...input, ip }, origin),
   );
-  api.serveOpen(requestCode, ({ email }) => mailCode(context, email));
+  api.serveOpen(requestCode, async ({ email }, { identify }) =>
+    mailCode(context, email, await identify().catch(() => null)),
+  );
   api.serveOpen(verifyCode, async (input, { origin, identify }) =>
     signInWithCode(context, input, { origin, viewer: await identify() }),
   );
-  api.serveOpen(refreshAccess, async ({ refreshToken }) => ({
-    accessToken: await renewAccess(context, refreshToken),
-  }));
-  api.serveOpen(logOut, ({ refreshToken }) => closeSession(context, refreshToken));
+  api.serveOpen(
+    refreshAccess,
+    async ({ refreshToken }) => ({ accessToken: await renewAccess(context, refreshToken) }),
+    NO_SIGN_IN,
+  );
+  api.serveOpen(logOut, ({ refreshToken }) => closeSession(context, refreshToken), NO_SIGN_IN);
 
   api.serve(getAccount, (_, caller) => readAccount(context, caller));
   api.serve(logOutOthers, (_, { viewer }) => closeOtherSessions(context, viewer));

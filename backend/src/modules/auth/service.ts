@@ -97,7 +97,7 @@ export async function signInWithCode(
   { email, code }: { email: string; code: string },
   { viewer, origin }: Reader,
 ): Promise<SignedIn> {
-  await redeemCode(context, email, code);
+  await redeemCode(context, email, code, viewer);
   const emailConfirmedAt = new Date();
   let ended: string[] = [];
   const signedIn = await context.db.transaction(async (tx) => {
