@@ -105,6 +105,24 @@ it("sends codes by SMTP, logs no secret or position, and shuts down cleanly", as
   ).toEqual([]);
 });
 
+it("lets the operator appoint and remove a moderator, whose address must be confirmed", async () => {
+  const member = await (await site.startServer()).signUp();
+  const { email } = member;
+  const command = (verb) =>
+    spawnSync(process.execPath, [builtFile("moderator.js"), verb, email.toUpperCase()], {
+      env: { ...process.env, DATABASE_URL: site.env.DATABASE_URL },
+      encoding: "utf8",
+    });
+  expect(command("add").stderr).toContain("isn't confirmed");
+
+  await member.post("/auth/code/request", { email });
+  await member.post("/me/email/confirmation", { code: site.codeFor(email) });
+  command("add");
+  expect((await member.get("/reports")).status).toBe(200);
+  command("remove");
+  expect((await member.get("/reports")).status).toBe(403);
+});
+
 it("names every missing setting in one line", () => {
   const { status, stderr } = spawnSync(process.execPath, [builtFile("main.js")], {
     env: {},

@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import files from "@fastify/static";
 import escapeHtml from "escape-html";
-import type { FastifyInstance, FastifyReply } from "fastify";
+import type { FastifyInstance } from "fastify";
 import { API_BASE } from "@wayflag/contract/endpoint";
 import { notFound } from "@wayflag/contract/errors";
 import { SetupError } from "@/core/settings";

@@ -1,6 +1,4 @@
-import { execFile } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { promisify } from "node:util";
 import { describe, expect, it, vi } from "vitest";
 import { openSocket, say, signUpModerator, textsBetween } from "@wayflag/test/people";
 import { KYOTO } from "@wayflag/test/photos";
@@ -156,18 +154,4 @@ it("suspension ends access and hides the member, until it is lifted", async () =
     { action: "reinstate" },
     { action: "suspend" },
   ]);
-});
-
-it("the operator's command appoints and removes a moderator, on the production build", async () => {
-  const run = promisify(execFile);
-  const env = { ...process.env, DATABASE_URL: server.context.settings.DATABASE_URL };
-  const command = (...words) => run("npm", ["run", "-s", "moderator", "--", ...words], { env });
-  await run("npm", ["run", "-s", "build", "-w", "backend"]);
-  const [confirmed, unconfirmed] = [await signUpModerator(server), await server.signUp()];
-
-  await command("remove", confirmed.email);
-  expect((await confirmed.get("/reports")).status).toBe(403);
-  await command("add", confirmed.email.toUpperCase());
-  expect((await confirmed.get("/reports")).status).toBe(200);
-  await expect(command("add", unconfirmed.email)).rejects.toThrow("isn't confirmed");
 });
