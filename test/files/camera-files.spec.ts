@@ -25,20 +25,16 @@ function expectCapture(item, sample) {
     );
 }
 
-/** Each pixel's channels less its green, which leaves its colour and not its lightness. */
-const tints = (levels) => Array.from(levels, (level, n) => level - levels[n - (n % 3) + 1]);
-
 /** The mean difference, from 0 to 255, between two pictures seen upright, small and in sRGB. */
-async function difference(one, other, aspect = (levels) => levels) {
+async function difference(...pictures) {
   const [a, b] = await Promise.all(
-    [one, other].map((picture) =>
+    pictures.map((picture) =>
       sharp(picture, { autoOrient: true, failOn: "error" })
         .flatten({ background: "white" })
         .resize(12, 12, { fit: "fill" })
         .toColourspace("srgb")
         .raw()
-        .toBuffer()
-        .then(aspect),
+        .toBuffer(),
     ),
   );
   return a.reduce((sum, value, index) => sum + Math.abs(value - b[index]), 0) / a.length;
@@ -55,12 +51,8 @@ async function expectPhoto(item, sample) {
   ]);
   for (const copy of copies) check(await metadataIn(copy)).toEqual([]);
   // sharp can't decode HEIC, so there the shape alone shows that it is upright.
-  if (/\.hei[cf]$/i.test(sample.file)) return;
-  const original = join(folder, sample.file);
-  // Chromium shows a print's shadows as the dark grey of ink, where sharp takes them to black.
-  const isPrint = (await sharp(original).metadata()).space === "cmyk";
-  check(await difference(copies[0], original)).toBeLessThan(isPrint ? 25 : 10);
-  if (isPrint) check(await difference(copies[0], original, tints)).toBeLessThan(10);
+  if (!/\.hei[cf]$/i.test(sample.file))
+    check(await difference(copies[0], join(folder, sample.file))).toBeLessThan(10);
 }
 
 async function expectVideo(item, sample) {

@@ -52,6 +52,11 @@ async function open(uri: string, shortSide = Infinity): Promise<SkImage> {
   return spend(image, (decoded) => redraw(decoded, scale));
 }
 
+/** The picture in sRGB, as a JPEG that is fine enough to be compressed again. */
+export async function toScreenColours(uri: string): Promise<Uint8Array> {
+  return spend(await open(uri), (image) => image.encodeToBytes(ImageFormat.JPEG, 98));
+}
+
 /** The picture through a colour matrix, as a JPEG. */
 export async function bakeFilter(uri: string, matrix: number[]): Promise<Uint8Array> {
   const filtered = spend(await open(uri), (plain) => redraw(plain, 1, matrix));

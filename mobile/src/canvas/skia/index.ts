@@ -1,3 +1,3 @@
 export * from "./map";
-export { bakeFilter, previewFilters } from "./filters";
+export { bakeFilter, previewFilters, toScreenColours } from "./filters";
 export { Zebra } from "./Zebra";

@@ -1,6 +1,7 @@
 import { pictureFormatOf, SIGNATURE_BYTES } from "@wayflag/contract/file-format";
 import type { Position } from "@wayflag/contract/geo";
 import { FILE_BYTES_LIMIT, LIMITS } from "@wayflag/contract/limits";
+import { canvas } from "@/canvas";
 import {
   POST_FULL,
   type DevicePhoto,
@@ -10,10 +11,12 @@ import {
 import { PREVIEW_SIDE, storePhoto } from "@/features/drafts/usecases/store-photo";
 import { openClip, storeVideo, type Clip } from "@/features/drafts/usecases/store-video";
 import { NoAnswer } from "@/lib/api/failures";
-import { openFile } from "@/lib/device/files";
+import { openFile, releaseTemporary, writeTemporary } from "@/lib/device/files";
 import { scalePicture } from "@/lib/device/pictures";
+import { newId } from "@/lib/ids";
 import { onDemand } from "@/lib/on-demand";
 import type { MemberSpace } from "@/lib/space/member-space";
+import { readJpegHeader } from "../lib/jpeg-header";
 import type { PickedFile, Problem } from "../lib/types";
 
 export const captureReader = onDemand(() => import("../lib/capture-reader"));
@@ -44,22 +47,19 @@ function unsaved(): never {
   throw new Unusable("can't be saved. This device may be out of space.");
 }
 
-/** A JPEG's tags come before its pixels. Other formats can keep theirs anywhere. */
-const JPEG_TAGS_BYTES = 256 * 1024;
-
 async function openPhoto(
   uri: string,
-): Promise<{ extension: string; readTags: () => Promise<Uint8Array> }> {
+): Promise<{ extension: string; isCmyk: boolean; readTags: () => Promise<Uint8Array> }> {
   const { size, read } = await openFile(uri);
   const extension = pictureFormatOf(await read(0, Math.min(size, SIGNATURE_BYTES)));
   if (!extension)
     throw new Unusable(
       "isn't a picture. Wayflag takes JPEG, HEIC, PNG, WebP, AVIF and GIF, and in posts also MP4, MOV and WebM.",
     );
-  return {
-    extension,
-    readTags: () => read(0, extension === "jpg" ? Math.min(size, JPEG_TAGS_BYTES) : size),
-  };
+  // Other formats can keep their tags anywhere.
+  const { tagBytes, isCmyk } =
+    extension === "jpg" ? await readJpegHeader({ size, read }) : { tagBytes: size, isCmyk: false };
+  return { extension, isCmyk, readTags: () => read(0, tagBytes) };
 }
 
 /** One file at a time, since a decoded photo is large. A bad one costs only itself. */
@@ -103,13 +103,26 @@ export async function dateFiles(
   return { good: settleCaptureTimes(good, neighbours), problems };
 }
 
+/** Chromium washes out a picture that was made for print, so Skia makes a temporary sRGB copy. */
+async function fromCmyk(uri: string): Promise<string> {
+  // Skia takes half a file without complaint, so the device's own decoder judges it first.
+  releaseTemporary((await scalePicture(uri, 1)).uri);
+  const { toScreenColours } = await canvas.load();
+  return writeTemporary(`${newId()}.jpg`, await toScreenColours(uri));
+}
+
 async function importPhoto(
   space: MemberSpace,
   { file, takenAt, position }: DatedFile,
 ): Promise<DevicePhoto> {
-  const { extension } = await openPhoto(file.uri);
-  const preview = await scalePicture(file.uri, PREVIEW_SIDE).catch(unreadable);
-  return storePhoto(space, { uri: file.uri, extension, preview, takenAt, position }).catch(unsaved);
+  const { extension, isCmyk } = await openPhoto(file.uri);
+  const uri = isCmyk ? await fromCmyk(file.uri).catch(unreadable) : file.uri;
+  try {
+    const preview = await scalePicture(uri, PREVIEW_SIDE).catch(unreadable);
+    return await storePhoto(space, { uri, extension, preview, takenAt, position }).catch(unsaved);
+  } finally {
+    if (isCmyk) releaseTemporary(uri);
+  }
 }
 
 async function importVideo(

@@ -1,0 +1,27 @@
+import type { OpenFile } from "@/lib/device/types";
+
+const MARKER_LEAD = 0xff;
+const START_OF_SCAN = 0xda;
+const STARTS_OF_FRAME = [0xc0, 0xc1, 0xc2];
+/** As far as a frame's count of channels. */
+const SEGMENT_HEAD_BYTES = 10;
+
+interface JpegHeader {
+  /** Where the pixels begin. Every tag comes before them, but a profile or a depth map can too. */
+  tagBytes: number;
+  isCmyk: boolean;
+}
+
+/** Steps from segment to segment. Where stray bytes break the chain, the whole file counts. */
+export async function readJpegHeader({ size, read }: OpenFile): Promise<JpegHeader> {
+  let isCmyk = false;
+  for (let offset = 2; offset + SEGMENT_HEAD_BYTES <= size;) {
+    const end = offset + SEGMENT_HEAD_BYTES;
+    const [lead, marker = 0, high = 0, low = 0, ...frame] = await read(offset, end);
+    if (lead !== MARKER_LEAD || marker === MARKER_LEAD) break;
+    if (marker === START_OF_SCAN) return { tagBytes: end, isCmyk };
+    if (STARTS_OF_FRAME.includes(marker)) isCmyk = frame.at(-1) === 4;
+    offset += 2 + high * 256 + low;
+  }
+  return { tagBytes: size, isCmyk };
+}
