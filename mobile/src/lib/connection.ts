@@ -6,6 +6,7 @@ import { success } from "@wayflag/contract/endpoint";
 import { getHealth } from "@wayflag/contract/health";
 import { API_URL } from "@/constants/env";
 import { guestApi } from "@/lib/api/connect";
+import { isRefusal } from "@/lib/api/failures";
 import type { Connection } from "@/lib/outbox/outbox";
 
 const RECHECK_MS = 4000;
@@ -29,7 +30,7 @@ export const connection: Connection = {
       .call(getHealth, {})
       .then(
         () => record(true),
-        () => record(false),
+        (error: unknown) => record(isRefusal(error, "rate_limited")),
       )
       .finally(() => (runningCheck = null))),
 };

@@ -8,6 +8,8 @@ import type { FileTransfer, SendFile } from "@/lib/device/types";
 import { isRefusal, NoAnswer } from "./failures";
 
 const CALL_TIMEOUT_MS = 15_000;
+/** A run of uploads shares one new token for this long. */
+const NEWLY_RENEWED_MS = 60_000;
 
 export interface Tokens {
   accessToken: string;
@@ -47,6 +49,7 @@ async function readReply<Data extends z.ZodType>(
 /** Calls the API as one member, or with no keyring as a guest. Throws `Refusal` or `NoAnswer`. */
 export class ApiClient {
   private renewal: Promise<void> | null = null;
+  private renewedAt = 0;
 
   constructor(
     private readonly baseUrl: string,
@@ -74,7 +77,7 @@ export class ApiClient {
   async upload(transfer: Omit<FileTransfer, "url" | "headers">): Promise<string> {
     const url = this.baseUrl + uploadMedia.path;
     // A refusal that comes while the file is still going out can be lost with the connection.
-    await this.renewAccess();
+    if (Math.abs(Date.now() - this.renewedAt) > NEWLY_RENEWED_MS) await this.renewAccess();
     const { data } = await this.withAccess((headers) =>
       readReply(this.sendFile({ ...transfer, url, headers }), uploadMedia.data),
     );
@@ -95,6 +98,7 @@ export class ApiClient {
         refreshAccess.data,
       );
       this.keyring?.renewed(data.accessToken);
+      this.renewedAt = Date.now();
     } catch (error) {
       // Only the server's own word signs anyone out.
       if (isRefusal(error, "session_ended")) this.keyring?.ended();

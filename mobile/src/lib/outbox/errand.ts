@@ -41,6 +41,8 @@ export interface Attempt {
   /** Aborts when the entry is withdrawn or the member signs out. */
   signal: AbortSignal;
   report: (progress: Progress) => void;
+  /** Says that a part has arrived for good, so that the next part gets all of the retries. */
+  madeHeadway: () => void;
 }
 
 /** React Native's AbortSignal has no `throwIfAborted`. */

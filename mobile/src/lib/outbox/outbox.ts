@@ -120,8 +120,9 @@ export class Outbox {
       if (entry.failed || seenLanes.has(entry.lane)) continue;
       seenLanes.add(entry.lane);
       const handler = this.handlers.find(({ kind }) => kind === entry.kind);
-      if (handler && !this.busyLanes.has(entry.lane) && !this.waits.has(entry.id))
-        void this.send(entry, handler);
+      // A retry in another tab can't end the wait, but it does clear the failures.
+      const isWaiting = entry.failures > 0 && this.waits.has(entry.id);
+      if (handler && !this.busyLanes.has(entry.lane) && !isWaiting) void this.send(entry, handler);
     }
   }
 
@@ -129,18 +130,21 @@ export class Outbox {
     const controller = new AbortController();
     const { signal } = controller;
     const outagesBefore = this.outages;
+    let { failures } = entry;
+    this.endWait(entry.id);
     this.busyLanes.set(entry.lane, { entryId: entry.id, controller });
     try {
       await handler.send(entry.payload, {
         signal,
         report: (progress) => this.progress.setState({ [entry.id]: progress }),
+        madeHeadway: () => (failures = 0),
       });
       await this.entries.remove(entry.id);
     } catch (error) {
       // Being offline uses up no tries.
       const counts =
         isFinal(error) || ((await this.connection.check()) && this.outages === outagesBefore);
-      if (counts && !signal.aborted) await this.recordFailure(entry, error);
+      if (counts && !signal.aborted) await this.recordFailure({ ...entry, failures }, error);
     } finally {
       this.progress.setState(({ [entry.id]: _ended, ...others }) => others, true);
       this.busyLanes.delete(entry.lane);

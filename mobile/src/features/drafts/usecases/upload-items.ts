@@ -67,6 +67,7 @@ async function uploadFiles(shipment: Shipment): Promise<Map<string, string>> {
         onProgress,
       });
       await space.collection(PARCELS).put({ ...parcel, storageKey });
+      shipment.madeHeadway();
     }
     storageKeys.set(parcel.id, storageKey);
     bytesBefore += parcel.bytes;

@@ -109,3 +109,20 @@ it("aborts an entry that is withdrawn while it goes out", async () => {
   await settle(outbox.withdraw(outbox.queued(note)[0].id));
   expect([tries, outbox.queued(note)]).toEqual([["a", "b"], []]);
 });
+
+it("gives each part of a long entry all of the retries", async () => {
+  const { outbox, tries, add, pass } = start((_, { madeHeadway }) => {
+    madeHeadway();
+    return tries.length < 9 && fail();
+  });
+  await add("a thousand photos");
+  for (let cut = 0; cut < 8; cut++) await pass(5000);
+  expect([tries.length, outbox.queued(note)]).toEqual([9, []]);
+});
+
+it("skips the wait when another tab asks for a retry", async () => {
+  const { outbox, tries, add } = start(fail);
+  await add("a");
+  await outbox.entries.update(outbox.queued(note)[0].id, () => ({ failures: 0 }));
+  expect(tries).toHaveLength(2);
+});
