@@ -1,7 +1,16 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "../support/journey";
 import { KYOTO, makePhoto } from "../support/photos";
-import { button, chooseFiles, jpegFile, openTab, sheet, shown } from "../support/steps";
+import {
+  button,
+  chooseFiles,
+  jpegFile,
+  openTab,
+  sheet,
+  shown,
+  signIn,
+  signOut,
+} from "../support/steps";
 
 async function openNewestPost(page) {
   await button(page, "Refresh").click();
@@ -61,6 +70,30 @@ test("an edit on a stale copy is refused, and the member keeps what they wrote",
   await button(page, /^Review and use my version/).click();
   await button(page, "Save changes").click();
   await expect.poll(caption).toBe("Written here");
+});
+
+test("a saved edit of a private post shows its photo after the photo's URL has ended", async ({
+  page,
+  member,
+  watchdog,
+}) => {
+  watchdog.allow(/404/);
+  const { id } = await member.publish({ visibility: "private" });
+  await page.goto(`/posts/${id}`);
+  await button(page, "Post options").click();
+  await button(page, "Edit").click();
+  await page.getByLabel("Caption").fill("For later");
+  const draftUrl = page.url();
+  await page.goto("/");
+  await signOut(page);
+  await signIn(page, member);
+
+  const loaded = page.waitForResponse(
+    (answer) => answer.url().includes("thumbnail") && answer.ok(),
+  );
+  await page.goto(draftUrl);
+  await loaded;
+  await expect(page.getByLabel("Caption")).toBeVisible();
 });
 
 test("deleting a post empties every list and removes its files", async ({

@@ -1,8 +1,9 @@
 import { Image, type ImageProps } from "expo-image";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import type { MediaItem } from "@wayflag/contract/media";
+import { getOwnItem, type MediaItem } from "@wayflag/contract/media";
 import { useOnline } from "@/lib/connection";
+import { currentApi } from "@/lib/space/current-space";
 
 interface Props extends Pick<ImageProps, "style" | "contentFit" | "cachePolicy"> {
   item: MediaItem;
@@ -14,7 +15,7 @@ interface Props extends Pick<ImageProps, "style" | "contentFit" | "cachePolicy">
 
 /** A served photo, blurred in from its thumbhash. It fills its parent unless `style` sizes it. */
 export function Photo({
-  item,
+  item: given,
   size,
   label = "",
   contentFit = "cover",
@@ -23,6 +24,8 @@ export function Photo({
 }: Props): ReactNode {
   const online = useOnline();
   const [failedUri, setFailedUri] = useState<string>();
+  const [renewal, setRenewal] = useState<{ replaces: string; item: MediaItem }>();
+  const item = renewal?.replaces === given.url ? renewal.item : given;
   const uri = {
     thumbnail: item.thumbnailUrl,
     preview: item.previewUrl,
@@ -31,6 +34,18 @@ export function Photo({
   // Without a source the blur stays, and getting it back makes the image load again.
   const waitsForConnection = failedUri === uri && !online;
   const waitsForPoster = item.type === "video" && item.durationMs === null;
+
+  function noteFailure(): void {
+    setFailedUri(uri);
+    // A draft or the cache can outlast the URLs of the member's own item. Only those have a time.
+    if (!item.takenAt || !online || failedUri === uri) return;
+    currentApi()
+      .call(getOwnItem, { id: item.id })
+      .then(
+        (renewed) => setRenewal({ replaces: given.url, item: renewed }),
+        () => undefined,
+      );
+  }
 
   return (
     <Image
@@ -45,7 +60,7 @@ export function Photo({
       transition={120}
       accessibilityLabel={label}
       accessible={label !== ""}
-      onError={() => setFailedUri(uri)}
+      onError={noteFailure}
       style={style}
     />
   );

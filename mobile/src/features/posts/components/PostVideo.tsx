@@ -3,7 +3,7 @@ import { useIsFocused } from "expo-router";
 import { useVideoPlayer, VideoView } from "expo-video";
 import Film from "lucide-react-native/icons/film";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { MediaItem } from "@wayflag/contract/media";
 import { Notice } from "@/components/Notice";
@@ -31,6 +31,10 @@ function Player({ item, onRetry }: { item: MediaItem; onRetry: () => void }): Re
   useEventListener(player, "statusChange", ({ status }) => {
     if (status === "error") setStage("broken");
   });
+  // A post opens from its cached copy, whose URL may have ended.
+  useEffect(() => {
+    if (stage === "broken" && item.url !== url) onRetry();
+  }, [stage, item.url, url, onRetry]);
 
   function start(): void {
     setStage("started");
