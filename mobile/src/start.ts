@@ -1,7 +1,6 @@
 import "@/lib/device/random";
 import { keepReportingSignOuts } from "@/features/auth/usecases/sign-out";
 import { composeHandlers } from "@/features/compose/handlers";
-import { finishSplits } from "@/features/compose/usecases/split-draft";
 import { exportPhoto } from "@/features/editor/usecases/export-photo";
 import { messageHandlers } from "@/features/messages/handlers";
 import { followMessages } from "@/features/messages/lib/socket";
@@ -9,13 +8,14 @@ import { postHandlers } from "@/features/posts/handlers";
 import { travelogueHandlers } from "@/features/travelogues/handlers";
 import { watchConnection } from "@/lib/connection";
 import { followSignIn } from "@/lib/space/current-space";
+import { tidyUp } from "@/tidy-up";
 
 /** Starts what runs outside React, and gives the outbox each feature's handlers. */
 export function startApp(): void {
   watchConnection();
   keepReportingSignOuts();
   followSignIn((space) => {
-    void finishSplits(space);
+    void tidyUp(space);
     space.startSending([
       // One line for each feature that sends.
       ...postHandlers(space),

@@ -16,4 +16,18 @@ export const sendDraft = errand({
   subject: (payload) => payload.draft.id,
 });
 
+/** Turns a post private, on whatever version it has. */
+export const hidePost = errand({
+  kind: "hide-post",
+  payload: aboutPost.extend({ editId: z.string() }),
+  lane: postLane,
+});
+
+/** Takes an edit's new items out of its post again, if they got there. */
+export const retractItems = errand({
+  kind: "retract-items",
+  payload: aboutPost.extend({ itemIds: z.array(z.string()) }),
+  lane: postLane,
+});
+
 export const removePost = errand({ kind: "remove-post", payload: aboutPost, lane: postLane });

@@ -11,6 +11,13 @@ export const sendTravelogue = errand({
   subject: ({ draft }) => draft.id,
 });
 
+/** Turns a travelogue private, on whatever version it has. */
+export const hideTravelogue = errand({
+  kind: "hide-travelogue",
+  payload: z.object({ id: z.string(), editId: z.string() }),
+  lane: ({ id }) => laneOf(id),
+});
+
 export const removeTravelogue = errand({
   kind: "remove-travelogue",
   payload: z.object({ id: z.string() }),

@@ -15,7 +15,7 @@ import { changeLists, reload } from "@/lib/cache/pages";
 import { handle, stopIfAborted, type Handler } from "@/lib/outbox/errand";
 import type { MemberSpace } from "@/lib/space/member-space";
 import { showToast } from "@/lib/toast";
-import { removeTravelogue, sendFlag, sendTravelogue } from "./errands";
+import { hideTravelogue, removeTravelogue, sendFlag, sendTravelogue } from "./errands";
 import { TRAVELOGUE_LISTS, travelogueKey } from "./lib/keys";
 import {
   blocksToSend,
@@ -90,10 +90,16 @@ export function travelogueHandlers(space: MemberSpace, exportPhoto: ExportPhoto)
           writeWhatRemains(space, draft, editId, items),
         );
         stopIfAborted(attempt.signal);
+        // An answer that is already on its way predates this one.
+        await cache.cancelQueries({ queryKey: travelogueKey(draft.id) });
         cache.setQueryData(travelogueKey(draft.id), travelogue);
         void reload(cache, TRAVELOGUE_LISTS);
       }
       await forgetTravelogueDraft(space, draft);
+    }),
+    handle(hideTravelogue, async (edit) => {
+      await api.call(editTravelogue, { ...edit, visibility: "private" }).catch(doneIfGone);
+      reloadWhatShowsPosts(cache);
     }),
     handle(removeTravelogue, async ({ id }) => {
       await api.call(deleteTravelogue, { id }).catch(doneIfGone);

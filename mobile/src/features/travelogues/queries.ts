@@ -23,7 +23,9 @@ export function useTravelogues(memberId: string): Paged<TravelogueSummary> {
     queryKey: [...TRAVELOGUE_LISTS, memberId],
     fetchPage: (cursor) => currentApi().callPage(getMemberTravelogues, { id: memberId, cursor }),
   });
-  const deleted = useQueued(removeTravelogue).map(({ payload }) => payload.id);
+  const deleted = useQueued(removeTravelogue).flatMap(({ payload, failed }) =>
+    failed ? [] : payload.id,
+  );
   return { ...list, items: list.items.filter(({ id }) => !deleted.includes(id)) };
 }
 

@@ -58,6 +58,7 @@ export function deviceOn(disk) {
     // Files are data: URIs.
     openFiles: (name) => ({
       save: whileAlive((key, uri) => folder(name).set(key, uri)),
+      keys: whileAlive(() => [...folder(name).keys()]),
       uriOf: whileAlive((key) => folder(name).get(key).toString()),
       sizeOf: whileAlive((key) => folder(name).get(key).length),
       remove: whileAlive((key) => folder(name).delete(key)),

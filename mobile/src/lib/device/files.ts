@@ -8,6 +8,10 @@ export function openFiles(name: string): FileStore {
       new Directory(Paths.document, name).create({ idempotent: true });
       await new File(uri).copy(fileOf(key), { overwrite: true });
     },
+    async keys() {
+      const folder = new Directory(Paths.document, name);
+      return folder.exists ? folder.list().map((file) => file.name) : [];
+    },
     uriOf: async (key) => fileOf(key).uri,
     sizeOf: async (key) => fileOf(key).size,
     async remove(key) {

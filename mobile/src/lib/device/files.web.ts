@@ -1,5 +1,7 @@
-import { clear, createStore, del, get, set } from "idb-keyval";
+import { clear, createStore, del, get, keys, set } from "idb-keyval";
 import type { FileStore, OpenFile } from "./types";
+
+let persisting: Promise<boolean> | undefined;
 
 export function openFiles(name: string): FileStore {
   const store = createStore(`wayflag.${name}`, "files");
@@ -18,9 +20,12 @@ export function openFiles(name: string): FileStore {
 
   return {
     async save(key, uri) {
+      // Unasked, a browser that is short of space may drop a site's data, unsent shots included.
+      persisting ??= navigator.storage?.persist();
       await set(key, await (await fetch(uri)).blob(), store);
       forgetUrl(key);
     },
+    keys: () => keys<string>(store),
     async uriOf(key) {
       const blob = await blobOf(key);
       const url = objectUrls.get(key) ?? URL.createObjectURL(blob);

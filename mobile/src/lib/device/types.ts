@@ -29,6 +29,7 @@ export interface RecordStore {
 export interface FileStore {
   /** Keeps a copy of the file at `uri`. A key ends in the file's extension. */
   save(key: string, uri: string): Promise<void>;
+  keys(): Promise<string[]>;
   uriOf(key: string): Promise<string>;
   sizeOf(key: string): Promise<number>;
   remove(key: string): Promise<void>;

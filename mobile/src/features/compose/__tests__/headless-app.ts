@@ -7,6 +7,7 @@ import { MemberSpace } from "../../../lib/space/member-space";
 import { DRAFTS } from "../../drafts/lib/draft";
 import { changeDraft, startDraft, startEdit, submitDraft } from "../../drafts/usecases/drafting";
 import { postHandlers } from "../../posts/handlers";
+import { travelogueHandlers } from "../../travelogues/handlers";
 import { composeHandlers } from "../handlers";
 
 const PHOTO_URI = `data:image/jpeg;base64,${(await makePhoto({ width: 32, height: 24 })).toString("base64")}`;
@@ -32,7 +33,11 @@ export function launchApp(url, member, disk = new Map()) {
   const api = new ApiClient(`${url}/v1`, device.whileAlive(sendFile), keyring);
   api.callPage = device.whileAlive(api.callPage.bind(api));
   const space = new MemberSpace(member.id, api, new QueryClient(), device);
-  space.startSending([...postHandlers(space), ...composeHandlers(space, exportPhoto)]);
+  space.startSending([
+    ...postHandlers(space),
+    ...composeHandlers(space, exportPhoto),
+    ...travelogueHandlers(space, exportPhoto),
+  ]);
   const { outbox } = space;
 
   async function photo() {
@@ -62,6 +67,7 @@ export function launchApp(url, member, disk = new Map()) {
     space,
     outbox,
     keyring,
+    photo,
     submit,
     async publish(caption, photoCount = 1) {
       const items = await Promise.all(Array.from({ length: photoCount }, photo));

@@ -3,10 +3,9 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Replace from "lucide-react-native/icons/replace";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Trash from "lucide-react-native/icons/trash";
-import { getPost } from "@wayflag/contract/posts";
 import type { ListedDraft } from "@/features/drafts/hooks/use-drafts";
-import { isEdit, type Draft, type DraftItem } from "@/features/drafts/lib/draft";
-import { changeDraft, discardDraft, recallDraft } from "@/features/drafts/usecases/drafting";
+import { isEdit, type Draft } from "@/features/drafts/lib/draft";
+import { discardDraft, rebaseOnLatest, recallDraft } from "@/features/drafts/usecases/drafting";
 import { askToConfirm, offerChoices } from "@/lib/ask";
 import type { MemberSpace } from "@/lib/space/member-space";
 
@@ -32,21 +31,9 @@ async function reopen(space: MemberSpace, { id }: Draft): Promise<void> {
   router.push(`/drafts/${id}`);
 }
 
-/** Puts a stale edit on top of the post as it is now. Items added elsewhere join it, so none is lost. */
 async function reopenOnLatest(space: MemberSpace, draft: Draft): Promise<void> {
-  const latest = await space.api.call(getPost, { id: draft.postId });
-  const stillThere = draft.items.filter(
-    (item) => item.type !== "posted" || latest.media.some(({ id }) => id === item.id),
-  );
-  const addedElsewhere = latest.media
-    .filter(({ id }) => !draft.items.some((item) => item.id === id))
-    .map((media): DraftItem => ({ type: "posted", id: media.id, media }));
-  await changeDraft(space, draft.id, ({ visibility }) => ({
-    baseVersion: latest.version,
-    items: [...stillThere, ...addedElsewhere],
-    visibility: latest.visibility === "private" ? "private" : visibility,
-  }));
-  await reopen(space, draft);
+  await rebaseOnLatest(space, draft);
+  router.push(`/drafts/${draft.id}`);
 }
 
 export function offerDraftChoices(space: MemberSpace, { draft, entry }: ListedDraft): void {

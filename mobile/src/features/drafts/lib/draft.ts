@@ -57,7 +57,11 @@ export const draft = z.object({
   postId: z.string(),
   /** For an edit, the version of the post that it began from. Null for a new post. */
   baseVersion: z.number().nullable(),
+  /** True while the post that an edit began from is public. */
+  isPublicNow: z.boolean().optional(),
   items: z.array(draftItem),
+  /** The items that an edit has held. Any other in the post was added elsewhere. */
+  seenItemIds: z.array(z.string()).optional(),
   caption: z.string(),
   place: draftPlace,
   visibility,

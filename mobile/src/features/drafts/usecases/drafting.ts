@@ -1,10 +1,14 @@
-import type { Post } from "@wayflag/contract/posts";
+import type { MediaItem } from "@wayflag/contract/media";
+import { getPost, type Post } from "@wayflag/contract/posts";
 import { newId } from "@/lib/ids";
 import type { Entry } from "@/lib/outbox/errand";
 import type { MemberSpace } from "@/lib/space/member-space";
-import { removePost, sendDraft } from "../errands";
+import { hidePost, removePost, retractItems, sendDraft } from "../errands";
 import { DRAFTS, holdsWork, isEdit, type Draft, type DraftItem } from "../lib/draft";
+import { onceHidden, turnsPrivate } from "../lib/hiding";
 import { removeItemFiles } from "./item-files";
+
+const asPosted = (media: MediaItem): DraftItem => ({ type: "posted", id: media.id, media });
 
 export async function startDraft(space: MemberSpace, items: DraftItem[]): Promise<Draft> {
   const draft: Draft = {
@@ -36,7 +40,9 @@ export async function startEdit(space: MemberSpace, post: Post): Promise<Draft> 
     id: earlier?.id ?? newId(),
     postId: post.id,
     baseVersion: post.version,
-    items: post.media.map((media) => ({ type: "posted", id: media.id, media })),
+    isPublicNow: post.visibility === "public",
+    items: post.media.map(asPosted),
+    seenItemIds: post.media.map(({ id }) => id),
     caption: post.caption,
     place: { by: "member", place: post.place },
     visibility: post.visibility,
@@ -47,35 +53,83 @@ export async function startEdit(space: MemberSpace, post: Post): Promise<Draft> 
   return draft;
 }
 
-export function submitDraft(space: MemberSpace, draft: Draft): Promise<void> {
-  return space.outbox.add(sendDraft, { draft, editId: newId() });
-}
-
 export function queuedDraft(space: MemberSpace, id: string): Entry | undefined {
   return space.outbox.queued(sendDraft).find(({ subject }) => subject === id);
 }
 
-/** Takes a draft back from the outbox, so that it can be changed or discarded. */
-export async function recallDraft(space: MemberSpace, id: string): Promise<void> {
-  const entry = queuedDraft(space, id);
-  if (entry) await space.outbox.withdraw(entry.id);
+/** The server keeps what it has for a known id, and would ignore a new filter or trim. */
+function underNewIds(items: DraftItem[]): DraftItem[] {
+  return items.map((item) => (item.type === "posted" ? item : { ...item, id: newId() }));
+}
 
+/** The server answers a known id with the old post, so that one is deleted and this starts afresh. */
+async function abandonEarlierTry(space: MemberSpace, id: string): Promise<void> {
   const drafts = space.collection(DRAFTS);
-  const draft = drafts.get(id);
-  if (entry && draft && isEdit(draft)) {
-    // The server may be cutting these already, and would keep the old trim for a known id.
-    await drafts.update(id, ({ items }) => ({
-      items: items.map((item) => (item.type === "video" ? { ...item, id: newId() } : item)),
-    }));
-  }
+  const draft = await drafts.readStored(id);
   if (!draft?.mayBeOnServer) return;
-  // The server answers a known id with the old post, so that one is deleted and this starts afresh.
+  // The deletion comes first: killed in between, the draft still knows of its post.
+  await space.outbox.add(removePost, { postId: draft.postId });
   await drafts.update(id, ({ items }) => ({
     postId: newId(),
-    items: items.map((item) => ({ ...item, id: newId() })),
+    items: underNewIds(items),
     mayBeOnServer: false,
   }));
-  await space.outbox.add(removePost, { postId: draft.postId });
+}
+
+/** Turning private is an edit of its own, so that no upload, refusal or stale copy holds it up. */
+async function hideFirst(space: MemberSpace, id: string): Promise<void> {
+  const drafts = space.collection(DRAFTS);
+  const draft = drafts.get(id);
+  if (!draft || !turnsPrivate(draft)) return;
+  await space.outbox.add(hidePost, { postId: draft.postId, editId: newId() });
+  await drafts.update(id, onceHidden);
+}
+
+export async function submitDraft(space: MemberSpace, { id }: Draft): Promise<void> {
+  if (queuedDraft(space, id)) return;
+  await abandonEarlierTry(space, id);
+  await hideFirst(space, id);
+  const drafts = space.collection(DRAFTS);
+  const draft = drafts.get(id);
+  if (!draft) return;
+  // A full disk may have kept it from being stored, and an entry without its draft counts as sent.
+  await drafts.put(draft);
+  await space.outbox.add(sendDraft, { draft, editId: newId() });
+}
+
+/** Takes a draft back from the outbox, so that it can be changed or discarded. */
+export async function recallDraft(space: MemberSpace, id: string): Promise<void> {
+  const wasQueued = queuedDraft(space, id);
+  await space.outbox.withdrawSubject(sendDraft, id);
+  const drafts = space.collection(DRAFTS);
+  const draft = drafts.get(id);
+  if (!draft || !isEdit(draft)) return abandonEarlierTry(space, id);
+
+  const itemIds = draft.items.flatMap((item) => (item.type === "posted" ? [] : item.id));
+  if (!wasQueued || itemIds.length === 0) return;
+  // The server may be cutting its video already, and would go on to show it.
+  await space.outbox.add(retractItems, { postId: draft.postId, itemIds });
+  await drafts.update(id, ({ items, seenItemIds = [] }) => ({
+    items: underNewIds(items),
+    seenItemIds: [...seenItemIds, ...itemIds],
+  }));
+}
+
+/** Puts a stale edit on top of the post as it is now. Items added elsewhere join it, so none is lost. */
+export async function rebaseOnLatest(space: MemberSpace, { id, postId }: Draft): Promise<void> {
+  const latest = await space.api.call(getPost, { id: postId });
+  await recallDraft(space, id);
+  await changeDraft(space, id, ({ items, seenItemIds = [], visibility }) => ({
+    baseVersion: latest.version,
+    isPublicNow: latest.visibility === "public",
+    visibility: latest.visibility === "private" ? "private" : visibility,
+    items: [
+      ...items.filter(
+        (item) => item.type !== "posted" || latest.media.some((media) => media.id === item.id),
+      ),
+      ...latest.media.filter((media) => !seenItemIds.includes(media.id)).map(asPosted),
+    ],
+  }));
 }
 
 /** Saves a change, and removes the files of any item or segment that it drops. */

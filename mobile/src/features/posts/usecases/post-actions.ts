@@ -25,9 +25,9 @@ export function likeAsMember(postId: string, liked: boolean): void {
 
 async function deleteOwnPost(space: MemberSpace, postId: string): Promise<void> {
   goBack("/me");
+  await space.outbox.add(removePost, { postId });
   const unsavedEdit = await findDraftOf(space, postId);
   if (unsavedEdit) await discardDraft(space, unsavedEdit);
-  await space.outbox.add(removePost, { postId });
 }
 
 async function confirmDeletion(space: MemberSpace, { id: postId, media }: Post): Promise<void> {

@@ -12,7 +12,11 @@ import { askToConfirm } from "@/lib/ask";
 import type { Entry } from "@/lib/outbox/errand";
 import { useMember } from "@/lib/space/hooks";
 import { toastFailure } from "@/lib/toast";
-import { changeTravelogueDraft, discardTravelogueDraft } from "../usecases/drafting";
+import {
+  changeTravelogueDraft,
+  discardTravelogueDraft,
+  recallTravelogue,
+} from "../usecases/drafting";
 
 /** Stands in for a travelogue while it is in the outbox. */
 export function SendingScreen({ id, entry }: { id: string; entry: Entry }): ReactNode {
@@ -26,11 +30,12 @@ export function SendingScreen({ id, entry }: { id: string; entry: Entry }): Reac
       const latest = await space.api.call(getTravelogue, { id });
       await changeTravelogueDraft(space, id, ({ visibility }) => ({
         baseVersion: latest.version,
+        isPublicNow: latest.visibility === "public",
         visibility: latest.visibility === "private" ? "private" : visibility,
       }));
     }
     router.replace(`/travelogues/${id}/edit`);
-    await space.outbox.withdraw(entry.id);
+    await recallTravelogue(space, id);
   }
 
   function keepNewer(): void {

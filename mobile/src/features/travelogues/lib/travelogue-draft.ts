@@ -35,6 +35,8 @@ export const travelogueDraft = z.object({
   id: z.string(),
   /** For an edit, the version that it began from. Null for a new travelogue. */
   baseVersion: z.number().nullable(),
+  /** True while the travelogue that an edit began from is public. */
+  isPublicNow: z.boolean().optional(),
   title: z.string(),
   visibility,
   showsWalk: z.boolean(),

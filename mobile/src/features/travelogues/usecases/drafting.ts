@@ -1,9 +1,10 @@
 import { knownPosition } from "@wayflag/contract/geo";
 import type { Block, Travelogue } from "@wayflag/contract/travelogues";
+import { onceHidden, turnsPrivate } from "@/features/drafts/lib/hiding";
 import { removeItemFiles } from "@/features/drafts/usecases/item-files";
 import { newId } from "@/lib/ids";
 import type { MemberSpace } from "@/lib/space/member-space";
-import { removeTravelogue, sendTravelogue } from "../errands";
+import { hideTravelogue, removeTravelogue, sendTravelogue } from "../errands";
 import {
   photosOf,
   TRAVELOGUE_DRAFTS,
@@ -17,18 +18,16 @@ export async function startTravelogue(
   blocks: DraftBlock[],
 ): Promise<string> {
   const id = newId();
-  await space
-    .collection(TRAVELOGUE_DRAFTS)
-    .put({
-      id,
-      title,
-      blocks,
-      baseVersion: null,
-      visibility: "public",
-      showsWalk: true,
-      changedAt: space.clock.now(),
-      mayBeOnServer: false,
-    });
+  await space.collection(TRAVELOGUE_DRAFTS).put({
+    id,
+    title,
+    blocks,
+    baseVersion: null,
+    visibility: "public",
+    showsWalk: true,
+    changedAt: space.clock.now(),
+    mayBeOnServer: false,
+  });
   return id;
 }
 
@@ -61,6 +60,7 @@ export async function startTravelogueEdit(
     showsWalk,
     blocks: blocks.map(draftBlock),
     baseVersion: version,
+    isPublicNow: visibility === "public",
     changedAt: null,
     mayBeOnServer: false,
   });
@@ -87,6 +87,24 @@ export async function removeBlock(
     blocks: blocks.filter((other) => other.id !== block.id),
   }));
   if (block.kind === "photo") await removeItemFiles(space, [block.item]);
+}
+
+/** Turning private goes first, so that no upload, refusal or stale copy holds it up. */
+export async function submitTravelogue(space: MemberSpace, edited: TravelogueDraft): Promise<void> {
+  let draft = edited;
+  if (turnsPrivate(draft)) {
+    await space.outbox.add(hideTravelogue, { id: draft.id, editId: newId() });
+    draft = { ...draft, ...onceHidden(draft) };
+    await space.collection(TRAVELOGUE_DRAFTS).put(draft);
+  }
+  await space.outbox.add(sendTravelogue, { draft, editId: newId() });
+}
+
+/** A new travelogue that is taken back may have arrived already, and must not stay in public. */
+export async function recallTravelogue(space: MemberSpace, id: string): Promise<void> {
+  await space.outbox.withdrawSubject(sendTravelogue, id);
+  const draft = await space.collection(TRAVELOGUE_DRAFTS).readStored(id);
+  if (draft?.mayBeOnServer) await space.outbox.add(hideTravelogue, { id, editId: newId() });
 }
 
 export async function forgetTravelogueDraft(

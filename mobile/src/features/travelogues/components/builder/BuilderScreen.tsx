@@ -21,17 +21,16 @@ import { GUTTER } from "@/constants/theme";
 import { PlaceSearchSheet } from "@/features/places/components/PlaceSearch";
 import { VisibilityRow } from "@/features/posts/components/VisibilityRow";
 import { askToConfirm } from "@/lib/ask";
-import { newId } from "@/lib/ids";
 import { goBack } from "@/lib/navigation";
 import { useMember } from "@/lib/space/hooks";
 import { toastFailure } from "@/lib/toast";
-import { sendTravelogue } from "../../errands";
 import { usePlaceNames } from "../../hooks/use-place-names";
 import { photosOf, type DraftPhoto, type TravelogueDraft } from "../../lib/travelogue-draft";
 import { useSending } from "../../queries";
 import {
   changeTravelogueDraft,
   discardTravelogueDraft,
+  submitTravelogue,
   type DraftChange,
 } from "../../usecases/drafting";
 import { SendingScreen } from "../SendingScreen";
@@ -76,9 +75,7 @@ function Builder({ draft }: { draft: TravelogueDraft }): ReactNode {
   }
 
   function publish(showsWalk: boolean): void {
-    toastFailure(
-      space.outbox.add(sendTravelogue, { draft: { ...draft, showsWalk }, editId: newId() }),
-    );
+    toastFailure(submitTravelogue(space, { ...draft, showsWalk }));
     router.dismissTo(`/travelogues/${draft.id}`);
   }
 

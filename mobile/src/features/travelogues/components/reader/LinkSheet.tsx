@@ -13,7 +13,7 @@ import { useMember } from "@/lib/space/hooks";
 import { travelogueKey } from "../../lib/keys";
 
 export function LinkSheet({
-  travelogue: { id, title, link },
+  travelogue: { id, title, link, status },
   onClose,
 }: {
   travelogue: Travelogue;
@@ -33,12 +33,14 @@ export function LinkSheet({
       ),
   });
 
+  const opens = status === "published";
   return (
     <Sheet title="Secret link" onClose={onClose}>
       <Text tone="quiet">
         Anyone with the link can read this travelogue in a browser, with no account. It shows your
         later edits, and opens nothing else of yours.
       </Text>
+      {!opens && <Text>This is still a draft. A link opens once you edit and save it.</Text>}
       <InlineError message={error ? explain(error) : undefined} />
       {link ? (
         <>
@@ -46,12 +48,18 @@ export function LinkSheet({
           <Button
             label="Share link"
             icon={Share}
+            disabled={!opens}
             onPress={() => void shareLink({ title, url: link.url })}
           />
           <Button label="Revoke link" look="quiet" busy={isPending} onPress={() => toggleLink()} />
         </>
       ) : (
-        <Button label="Make a link" busy={isPending} onPress={() => toggleLink()} />
+        <Button
+          label="Make a link"
+          disabled={!opens}
+          busy={isPending}
+          onPress={() => toggleLink()}
+        />
       )}
     </Sheet>
   );
