@@ -37,9 +37,8 @@ async function startWith(page, files) {
 
 async function chooseDates(page, first, last) {
   await button(page, "Choose dates").click();
-  await button(page, "Type in date").click();
-  await sheet(page).getByRole("textbox").first().fill(first);
-  await sheet(page).getByRole("textbox").last().fill(last);
+  await sheet(page).getByLabel("First day").fill(first);
+  await sheet(page).getByLabel("Last day").fill(last);
   await button(page, "Show photos").click();
 }
 
@@ -165,7 +164,13 @@ test("a range of one day holds a photo from late that evening, in any viewer's z
     ),
   );
   await expect(button(page, "See all 3 photos")).toBeVisible();
-  await chooseDates(page, "25/12/2025", "25/12/2025");
+  await button(page, "Choose dates").click();
+  await page.getByLabel("First day").fill("31/11/2025");
+  await expect(sheet(page).getByRole("alert")).toHaveText("Use day/month/year.");
+  await page.getByLabel("First day").fill("26/12/2025");
+  await sheet(page).getByTestId("react-native-paper-dates-day-2025-11-25").click();
+  await expect(page.getByLabel("First day")).toHaveValue("25/12/2025");
+  await button(page, "Show photos").click();
   await expect(page.getByRole("checkbox")).toHaveAccessibleName("Photo at 23:50");
 });
 

@@ -24,6 +24,8 @@ interface Props {
   onClose: () => void;
   /** Stays in view above the scrolling content, and makes the sheet tall: a search box, say. */
   pinned?: ReactNode;
+  /** Makes the sheet tall, for content that fills it and scrolls by itself. */
+  filled?: boolean;
   children: ReactNode;
 }
 
@@ -36,7 +38,7 @@ function settle(offset: Animated.Value): void {
 }
 
 /** A bottom sheet. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, pinned, children }: Props): ReactNode {
+export function Sheet({ title, onClose, pinned, filled, children }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [offset] = useState(() => new Animated.Value(RISES_FROM));
@@ -53,6 +55,8 @@ export function Sheet({ title, onClose, pinned, children }: Props): ReactNode {
     [offset, onClose],
   );
 
+  const isTall = filled || !!pinned;
+  const content = [styles.content, { paddingBottom: insets.bottom + GUTTER }];
   return (
     <Overlay transparent label={title} onClose={onClose}>
       <KeyboardAvoidingView
@@ -65,7 +69,7 @@ export function Sheet({ title, onClose, pinned, children }: Props): ReactNode {
           onResponderRelease={onClose}
         />
         <Animated.View
-          style={[styles.sheet, !!pinned && styles.tall, { transform: [{ translateY: offset }] }]}
+          style={[styles.sheet, isTall && styles.tall, { transform: [{ translateY: offset }] }]}
         >
           <View {...drag.panHandlers} style={styles.handle}>
             <View style={styles.grabber} />
@@ -74,12 +78,13 @@ export function Sheet({ title, onClose, pinned, children }: Props): ReactNode {
             </Text>
           </View>
           {pinned && <View style={styles.pinned}>{pinned}</View>}
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
-          >
-            {children}
-          </ScrollView>
+          {filled ? (
+            <View style={[content, styles.filled]}>{children}</View>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
+              {children}
+            </ScrollView>
+          )}
           <IconButton icon={X} label="Close" tone="quiet" onPress={onClose} style={styles.close} />
         </Animated.View>
       </KeyboardAvoidingView>
@@ -122,6 +127,7 @@ const useStyles = themed((colors) =>
     },
     close: { position: "absolute", top: 18, right: 6 },
     pinned: { paddingHorizontal: GUTTER, paddingBottom: 12 },
+    filled: { flex: 1 },
     content: { gap: 14, paddingHorizontal: GUTTER },
   }),
 );

@@ -1,36 +1,26 @@
 import { format } from "date-fns/format";
-import type { LucideIcon } from "lucide-react-native";
-import Calendar from "lucide-react-native/icons/calendar";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
-import Pencil from "lucide-react-native/icons/pencil";
-import X from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
-import { MD3DarkTheme, MD3LightTheme, PaperProvider, configureFonts } from "react-native-paper";
-import { DatePickerModal, enGB, registerTranslation } from "react-native-paper-dates";
-import { FONTS } from "@/constants/theme";
-import { useColors, useScheme } from "@/lib/theme";
+import { isValid } from "date-fns/isValid";
+import { parse } from "date-fns/parse";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/Button";
+import { Field } from "@/components/Field";
+import { Sheet } from "@/components/Sheet";
+import { RangeCalendar } from "./RangeCalendar";
 
-registerTranslation("en-GB", enGB);
+const PATTERN = "dd/MM/yyyy";
+const WHOLE_DATE = /^(\d\d?)\D(\d\d?)\D(\d{4})$/;
+const ENDS = [
+  ["first", "First day"],
+  ["last", "Last day"],
+] as const;
 
-/** Paper asks for icons by their Material names. */
-const ICONS: Record<string, LucideIcon> = {
-  close: X,
-  "pencil-outline": Pencil,
-  "menu-down": ChevronDown,
-  "menu-up": ChevronUp,
-  "chevron-left": ChevronLeft,
-  "chevron-right": ChevronRight,
-};
+const asText = (date: Date | undefined): string => (date ? format(date, PATTERN) : "");
 
-function icon({ name, color }: { name: string; color?: string }): ReactNode {
-  const Drawing = ICONS[name] ?? Calendar;
-  return <Drawing color={color} size={22} />;
+function asDate(text: string): Date | undefined {
+  const date = parse(WHOLE_DATE.exec(text)?.slice(1).join("/") ?? "", PATTERN, new Date());
+  return isValid(date) ? date : undefined;
 }
-
-const fonts = configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: "400" } });
 
 interface Props {
   onChoose: (firstDay: string, lastDay: string) => void;
@@ -38,41 +28,58 @@ interface Props {
 }
 
 export function DateRangePicker({ onChoose, onClose }: Props): ReactNode {
-  const colors = useColors();
-  const base = useScheme() === "light" ? MD3LightTheme : MD3DarkTheme;
-  const paperColors = {
-    ...base.colors,
-    primary: colors.accent,
-    onPrimary: colors.page,
-    primaryContainer: colors.visited,
-    onPrimaryContainer: colors.text,
-    surface: colors.page,
-    surfaceVariant: colors.card,
-    onSurface: colors.text,
-    onSurfaceVariant: colors.quiet,
-    elevation: { ...base.colors.elevation, level3: colors.page },
-  };
+  const [texts, setTexts] = useState({ first: "", last: "" });
+  const [typedFirst, setTypedFirst] = useState("");
+  const [first, last] = [asDate(texts.first), asDate(texts.last || texts.first)];
+  const isBackwards = first && last && last < first;
 
-  function confirm({ startDate, endDate }: { startDate?: Date; endDate?: Date }): void {
+  function faultOf(end: keyof typeof texts): string | undefined {
+    const text = texts[end];
+    const looksFinished = WHOLE_DATE.test(text) || text.length >= PATTERN.length;
+    if (looksFinished && !asDate(text)) return "Use day/month/year.";
+    return end === "last" && isBackwards ? "This is before the first day." : undefined;
+  }
+
+  function type(end: keyof typeof texts, text: string): void {
+    setTexts({ ...texts, [end]: text });
+    if (end === "first" && asDate(text)) setTypedFirst(text);
+  }
+
+  function confirm(): void {
+    if (!first || !last || isBackwards) return;
     onClose();
-    if (startDate)
-      onChoose(format(startDate, "yyyy-MM-dd"), format(endDate ?? startDate, "yyyy-MM-dd"));
+    onChoose(format(first, "yyyy-MM-dd"), format(last, "yyyy-MM-dd"));
   }
 
   return (
-    <PaperProvider theme={{ ...base, fonts, colors: paperColors }} settings={{ icon }}>
-      <DatePickerModal
-        visible
-        mode="range"
-        locale="en-GB"
-        label="When was the trip?"
-        saveLabel="Show photos"
-        startWeekOnMonday
-        startDate={undefined}
-        endDate={undefined}
-        onConfirm={confirm}
-        onDismiss={onClose}
+    <Sheet title="When was the trip?" onClose={onClose} filled>
+      <View style={styles.ends}>
+        {ENDS.map(([end, label]) => (
+          <View key={end} style={styles.end}>
+            <Field
+              label={label}
+              placeholder={PATTERN.toUpperCase()}
+              keyboardType="numbers-and-punctuation"
+              value={texts[end]}
+              error={faultOf(end)}
+              onChangeText={(text) => type(end, text)}
+              onSubmitEditing={confirm}
+            />
+          </View>
+        ))}
+      </View>
+      {/* The calendar scrolls to its first day only when it mounts. */}
+      <RangeCalendar
+        key={typedFirst}
+        startDate={first}
+        endDate={isBackwards ? undefined : asDate(texts.last)}
+        onChange={({ startDate, endDate }) =>
+          setTexts({ first: asText(startDate), last: asText(endDate) })
+        }
       />
-    </PaperProvider>
+      <Button label="Show photos" disabled={!first || !last || isBackwards} onPress={confirm} />
+    </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ ends: { flexDirection: "row", gap: 10 }, end: { flex: 1 } });
