@@ -1,6 +1,6 @@
 import { createContext, use } from "react";
-import { useColorScheme } from "react-native";
 import { SCHEMES, type Colors, type Scheme } from "@/constants/theme";
+import { useSystemScheme } from "@/lib/device/system-scheme";
 import { rememberedStore } from "@/lib/remembered-store";
 
 export type ThemeChoice = "system" | "light" | "dark";
@@ -14,7 +14,7 @@ export const FixedScheme = createContext<Scheme | null>(null);
 
 export function useScheme(): Scheme {
   const fixed = use(FixedScheme);
-  const system = useColorScheme() === "dark" ? "dark" : "light";
+  const system = useSystemScheme() === "dark" ? "dark" : "light";
   const choice = useThemeChoice((state) => state.choice);
   return fixed ?? (choice === "system" ? system : choice);
 }

@@ -13,7 +13,7 @@ const store = keyValueStore("cache");
 /** Restores one account's cache and keeps it saved. A query opts out with `meta.fleeting`. */
 export function keepCacheFor(owner: string): () => void {
   let keeping = true;
-  const [unsubscribe] = persistQueryClient({
+  const [unsubscribe, restored] = persistQueryClient({
     queryClient,
     persister: createAsyncStoragePersister({
       key: owner,
@@ -28,6 +28,8 @@ export function keepCacheFor(owner: string): () => void {
         state.data !== undefined && !isGone(state.error) && !meta?.fleeting,
     },
   });
+  // Whoever reloads the page expects news, however fresh the saved copy is.
+  void restored.then(() => queryClient.invalidateQueries({}, { cancelRefetch: false }));
   return () => {
     keeping = false;
     unsubscribe();
