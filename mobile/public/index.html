@@ -25,6 +25,13 @@
       * {
         scrollbar-width: none;
       }
+      /* The ring lies inside a control and over its picture, where nothing cuts it off. */
+      :focus-visible {
+        outline-offset: -2px;
+      }
+      :focus-visible > * {
+        z-index: -1;
+      }
     </style>
   </head>
   <body>

@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { AppFrame } from "@/components/AppFrame";
+import { StackScene } from "@/components/StackScene";
 import { MembersOnly } from "@/features/auth/components/MembersOnly";
 import { SignInHost } from "@/features/auth/components/SignInHost";
 import { LibraryHost } from "@/features/library/components/LibraryHost";
@@ -19,9 +20,11 @@ export default function RootLayout(): ReactNode {
     <AppFrame>
       <Stack
         screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) =>
-          OPEN_ROUTES.includes(route.name) ? children : <MembersOnly>{children}</MembersOnly>
-        }
+        screenLayout={({ route, children }) => (
+          <StackScene>
+            {OPEN_ROUTES.includes(route.name) ? children : <MembersOnly>{children}</MembersOnly>}
+          </StackScene>
+        )}
       />
       <SignInHost />
       <LibraryHost />

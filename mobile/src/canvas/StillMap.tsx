@@ -29,7 +29,7 @@ function Ground({ plan }: { plan: StillPlan }): ReactNode {
   return (
     ground && (
       <Image
-        alt=""
+        accessibilityLabel=""
         source={{ uri: ground.uri }}
         cachePolicy="none"
         style={StyleSheet.absoluteFill}

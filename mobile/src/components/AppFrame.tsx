@@ -10,6 +10,7 @@ import { useEffect, type ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { COLUMN_WIDTH } from "@/constants/theme";
 import { queryClient } from "@/lib/cache/query-client";
+import { passWheelToColumn } from "@/lib/device/mouse";
 import { themed, useColors, useScheme } from "@/lib/theme";
 import { QuestionHost } from "./QuestionHost";
 import { ToastHost } from "./ToastHost";
@@ -41,7 +42,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
     <QueryClientProvider client={queryClient}>
       <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.page } }}>
         <StatusBar style={isLight ? "dark" : "light"} />
-        <View style={styles.window}>
+        <View ref={passWheelToColumn} style={styles.window}>
           <View role="main" style={styles.column}>
             {children}
             <QuestionHost />

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { Byline } from "@wayflag/contract/members";
 import { Avatar } from "./Avatar";
-import { Tap } from "./Tap";
+import { RING_ROOM, Tap } from "./Tap";
 import { Text } from "./Text";
 
 interface Props {
@@ -27,6 +27,6 @@ export function MemberLink({ member, onPress }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: "row", alignItems: "center", gap: 10, flexShrink: 1 },
+  link: { flexDirection: "row", alignItems: "center", gap: 10, flexShrink: 1, ...RING_ROOM },
   name: { flexShrink: 1 },
 });

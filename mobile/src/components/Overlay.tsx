@@ -1,6 +1,7 @@
 import { useIsFocused } from "expo-router";
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { Modal, Platform } from "react-native";
+import { rememberFocus } from "@/lib/device/focus";
 import { useTurnToPresent } from "@/lib/overlay-turns";
 import { Toast } from "./ToastHost";
 
@@ -19,6 +20,10 @@ function InTurn({ children }: { children: ReactNode }): ReactNode {
 
 /** Covers the whole app for as long as it is rendered. */
 export function Overlay({ label, transparent, onClose, children }: Props): ReactNode {
+  // Modal's own memory of the focus comes too late when a field inside it takes the focus at once.
+  const [restoreFocus] = useState(rememberFocus);
+  useEffect(() => restoreFocus, [restoreFocus]);
+
   const modal = (
     <Modal
       transparent={transparent}

@@ -36,6 +36,7 @@ export function PagedList<Row extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       // New rows belong in view at the top, not above it.
       maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={list.data?.length ? undefined : styles.withoutRows}
       ListEmptyComponent={query.data ? empty : <NotLoaded query={query} skeleton={skeleton} />}
       ListFooterComponent={
         <View style={styles.footer}>
@@ -52,6 +53,7 @@ export function PagedList<Row extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
+  withoutRows: { flexGrow: 1 },
   // Tall enough for the last row to scroll clear of the progress chip.
   footer: { minHeight: 68, alignItems: "center", justifyContent: "center" },
 });

@@ -93,7 +93,7 @@ const useStyles = themed((colors) =>
       paddingVertical: 9,
       borderRadius: CARD_RADIUS,
     },
-    words: { flex: 1 },
-    value: { maxWidth: "55%", textAlign: "right" },
+    words: { flex: 1, minWidth: "30%" },
+    value: { flexShrink: 1, textAlign: "right" },
   }),
 );

@@ -1,4 +1,4 @@
-import { useRef, type KeyboardEvent, type ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import {
   StyleSheet,
   View,
@@ -7,15 +7,9 @@ import {
   type ViewStyle,
 } from "react-native";
 import { TOUCH_TARGET } from "@/constants/theme";
+import { useKeys } from "@/lib/use-keys";
 
 export type Direction = 1 | -1;
-
-const KEY_DIRECTIONS: Record<string, Direction> = {
-  ArrowUp: 1,
-  ArrowRight: 1,
-  ArrowDown: -1,
-  ArrowLeft: -1,
-};
 
 interface Props {
   label: string;
@@ -56,14 +50,8 @@ export function SliderThumb({
     onDrag(Math.min(max, Math.max(min, grabbed.current.value + change)));
   }
 
-  const inBrowsers = {
-    onKeyDown(event: KeyboardEvent): void {
-      const direction = KEY_DIRECTIONS[event.key];
-      if (!direction) return;
-      event.preventDefault();
-      onStep(direction);
-    },
-  };
+  const more = (): void => onStep(1);
+  const less = (): void => onStep(-1);
 
   return (
     <View
@@ -86,7 +74,7 @@ export function SliderThumb({
         grabbed.current = { at: along(event), value };
       }}
       onResponderMove={drag}
-      {...inBrowsers}
+      {...useKeys({ ArrowUp: more, ArrowRight: more, ArrowDown: less, ArrowLeft: less })}
       style={[styles.thumb, style]}
     >
       {children}

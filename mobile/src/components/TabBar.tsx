@@ -5,7 +5,7 @@ import House from "lucide-react-native/icons/house";
 import MapIcon from "lucide-react-native/icons/map";
 import User from "lucide-react-native/icons/user";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { CONTROL_RADIUS, GUTTER, TAB_BAR_HEIGHT } from "@/constants/theme";
 import { themed } from "@/lib/theme";
 import { Glyph } from "./Glyph";
@@ -19,6 +19,12 @@ const TABS = [
   { name: "map", label: "Map", icon: MapIcon },
   { name: "me", label: "Me", icon: User },
 ];
+
+/**
+ * In a browser the bar comes first in the page and is drawn last. After an endless feed, the
+ * keyboard would never reach it.
+ */
+export const TAB_BAR_POSITION = Platform.OS === "web" ? "top" : "bottom";
 
 interface Props extends BottomTabBarProps {
   /** Every tab but Feed opens through this. */
@@ -43,7 +49,7 @@ export function TabBar({ state, navigation, insets, gate, children }: Props): Re
   if (current?.name === "camera")
     return <View style={[styles.floating, { top: insets.top + 104 }]}>{children}</View>;
 
-  return (
+  const bar = (
     <>
       <View style={[styles.floating, { bottom: insets.bottom + TAB_BAR_HEIGHT + 8 }]}>
         {children}
@@ -75,6 +81,7 @@ export function TabBar({ state, navigation, insets, gate, children }: Props): Re
       </View>
     </>
   );
+  return Platform.OS === "web" ? <div style={{ order: 1, zIndex: 1 }}>{bar}</div> : bar;
 }
 
 const useStyles = themed((colors) =>

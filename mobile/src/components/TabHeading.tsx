@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
   heading: {
     flexDirection: "row",
     alignItems: "center",
-    minHeight: 60,
+    minHeight: 52,
     paddingLeft: GUTTER,
     paddingRight: 6,
   },

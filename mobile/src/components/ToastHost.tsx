@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CARD_RADIUS, FLOATING, GUTTER } from "@/constants/theme";
+import { useOnline } from "@/lib/connection";
 import { FixedScheme } from "@/lib/theme";
 import { hideToast, useToast } from "@/lib/toast";
 import { Button } from "./Button";
@@ -9,6 +10,7 @@ import { Text } from "./Text";
 
 /** Under the top bar, where no keyboard, tab bar or main button is in the way. */
 const FROM_TOP = 60;
+const OFFLINE_BANNER_HEIGHT = 32;
 
 export function ToastHost(): ReactNode {
   const toast = useToast();
@@ -25,7 +27,7 @@ export function ToastHost(): ReactNode {
 
 export function Toast(): ReactNode {
   const toast = useToast();
-  const { top } = useSafeAreaInsets();
+  const top = useSafeAreaInsets().top + FROM_TOP + (useOnline() ? 0 : OFFLINE_BANNER_HEIGHT);
 
   function act(): void {
     hideToast();
@@ -34,7 +36,7 @@ export function Toast(): ReactNode {
 
   return (
     <FixedScheme value="dark">
-      <View role="status" style={[styles.area, { top: top + FROM_TOP }]}>
+      <View role="status" style={[styles.area, { top }]}>
         {toast && (
           <View style={[styles.toast, !toast.action && styles.passive]}>
             <Text style={styles.text}>{toast.text}</Text>

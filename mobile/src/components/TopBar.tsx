@@ -6,10 +6,13 @@ import { TOUCH_TARGET } from "@/constants/theme";
 import { goBack } from "@/lib/navigation";
 import { themed } from "@/lib/theme";
 import { IconButton } from "./IconButton";
+import { PageTitle } from "./PageTitle";
 import { Text } from "./Text";
 
 interface Props {
   title: ReactNode;
+  /** For the browser's tab, where the title would say too little. */
+  subject?: string;
   /** Where Back leads when the screen was opened from a link. */
   home?: Href;
   onBack?: () => void;
@@ -17,10 +20,18 @@ interface Props {
   children?: ReactNode;
 }
 
-export function TopBar({ title, home, onBack = () => goBack(home), children }: Props): ReactNode {
+export function TopBar({
+  title,
+  subject,
+  home,
+  onBack = () => goBack(home),
+  children,
+}: Props): ReactNode {
   const styles = useStyles();
+  const name = subject ?? title;
   return (
     <View style={styles.bar}>
+      {typeof name === "string" && <PageTitle title={name} />}
       <View style={styles.side}>
         <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
       </View>

@@ -1,6 +1,6 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
-import { TabBar } from "@/components/TabBar";
+import { TAB_BAR_POSITION, TabBar } from "@/components/TabBar";
 import { TabScene } from "@/components/TabScene";
 import { MembersOnly } from "@/features/auth/components/MembersOnly";
 import { asMember } from "@/features/auth/stores/sign-in-sheet";
@@ -13,7 +13,7 @@ const DRAFT_LISTS = { [sendDraft.kind]: "/drafts", [sendTravelogue.kind]: "/trav
 export default function TabsLayout(): ReactNode {
   return (
     <Tabs
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, tabBarPosition: TAB_BAR_POSITION }}
       screenLayout={({ route, children }) => (
         <TabScene>
           {route.name === "index" ? children : <MembersOnly>{children}</MembersOnly>}

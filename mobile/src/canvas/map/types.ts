@@ -10,5 +10,7 @@ export interface MapFlag extends Position {
 
 export interface MapControls {
   zoomBy(change: number): void;
+  /** Moves the view by that many points. */
+  panBy(east: number, south: number): void;
   showAllFlags(): void;
 }

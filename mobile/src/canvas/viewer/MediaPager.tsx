@@ -1,5 +1,3 @@
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -9,8 +7,9 @@ import {
   type CarouselRef,
 } from "react-native-reanimated-carousel";
 import type { MediaItem, Size } from "@wayflag/contract/media";
-import { IconButton } from "@/components/IconButton";
 import { PhotoTag } from "@/components/PhotoTag";
+import { SideArrow } from "@/components/SideArrow";
+import { useKeys } from "@/lib/use-keys";
 
 interface Props {
   items: MediaItem[];
@@ -37,9 +36,15 @@ export function MediaPager({
   const [current, setCurrent] = useState(startAt);
   // A mouse or a keyboard doesn't swipe.
   const hasArrows = Platform.OS === "web";
+  const previous = (): void => carousel.current?.prev();
+  const next = (): void => carousel.current?.next();
 
   return (
-    <GestureHandlerRootView style={size}>
+    <GestureHandlerRootView
+      tabIndex={-1}
+      {...useKeys({ ArrowLeft: previous, ArrowRight: next })}
+      style={size}
+    >
       <Carousel
         ref={carousel}
         data={items}
@@ -58,22 +63,10 @@ export function MediaPager({
         <PhotoTag label={`${current + 1} / ${items.length}`} style={styles.count} />
       )}
       {hasArrows && current > 0 && (
-        <IconButton
-          icon={ChevronLeft}
-          label="Previous item"
-          onPhoto
-          onPress={() => carousel.current?.prev()}
-          style={[styles.arrow, styles.previous]}
-        />
+        <SideArrow side="left" label="Previous item" onPress={previous} />
       )}
       {hasArrows && current < items.length - 1 && (
-        <IconButton
-          icon={ChevronRight}
-          label="Next item"
-          onPhoto
-          onPress={() => carousel.current?.next()}
-          style={[styles.arrow, styles.next]}
-        />
+        <SideArrow side="right" label="Next item" onPress={next} />
       )}
     </GestureHandlerRootView>
   );
@@ -81,7 +74,4 @@ export function MediaPager({
 
 const styles = StyleSheet.create({
   count: { position: "absolute", top: 16, right: 12 },
-  arrow: { position: "absolute", top: "50%", marginTop: -22 },
-  previous: { left: 8 },
-  next: { right: 8 },
 });

@@ -15,6 +15,7 @@ import { changeCachedPost, reloadWhatShowsPosts } from "@/features/posts/lib/cac
 import { newId } from "@/lib/ids";
 import { handle, stopIfAborted, type Attempt, type Handler } from "@/lib/outbox/errand";
 import type { MemberSpace } from "@/lib/space/member-space";
+import { showToast } from "@/lib/toast";
 
 const LOOK_AGAIN_MS = 1000;
 
@@ -78,6 +79,8 @@ export function composeHandlers(space: MemberSpace, exportPhoto: ExportPhoto): H
     stopIfAborted(attempt.signal);
     changeCachedPost(space.cache, post.id, post);
     reloadWhatShowsPosts(space.cache);
+    if (post.status === "published" && post.visibility === "private" && !isEdit(draft))
+      showToast("Your private post is under Me.");
 
     if (!post.failureReason || (post.status === "published" && !isEdit(draft))) return;
     if (draft.baseVersion !== null) await rebaseEdit(space, draft, draft.baseVersion + 1);

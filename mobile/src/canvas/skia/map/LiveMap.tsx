@@ -13,6 +13,7 @@ import {
   gathered,
   heldInWorld,
   nearestCopy,
+  panned,
   zoomed,
   type Camera,
   type Margins,
@@ -85,6 +86,11 @@ export function LiveMap<Flag extends MapFlag>({
       const middle = { x: size.width / 2, y: size.height / 2 };
       scheduleOnUI(flyTo, zoomed(destination(), change, middle, size), FLIGHT_MS);
     },
+    panBy: (east, south) =>
+      scheduleOnUI(() => {
+        "worklet";
+        flyTo(panned(destination(), -east, -south), FLIGHT_MS);
+      }),
     showAllFlags: () => scheduleOnUI(flyTo, nearestCopy(home, current().x), GLIDE_MS),
   }));
 

@@ -59,6 +59,7 @@ export function SignUpStep({ email, goTo, onSignedIn }: StepProps): ReactNode {
         name="displayName"
         label="Name"
         autoComplete="name"
+        autoFocus
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("email")}
       />

@@ -6,6 +6,7 @@ import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { Blackout } from "@/components/Blackout";
+import { PageTitle } from "@/components/PageTitle";
 import { PhotoTag } from "@/components/PhotoTag";
 import { Screen } from "@/components/Screen";
 import type { Draft } from "@/features/drafts/lib/draft";
@@ -140,6 +141,7 @@ export function CameraScreen(props: Props): ReactNode {
   const [shoot] = useState(() => new Shoot(space, new Locator(watchPosition, space.clock)));
   return (
     <Blackout>
+      <PageTitle title="Camera" />
       <Screen>{useIsFocused() && <OpenCamera shoot={shoot} {...props} />}</Screen>
     </Blackout>
   );

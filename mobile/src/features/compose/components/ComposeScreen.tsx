@@ -81,7 +81,7 @@ function ComposeForm({ draft }: { draft: Draft }): ReactNode {
           <Button label="Save draft" look="link" onPress={() => leave(finish)} />
         )}
       </TopBar>
-      <OfflineBanner message="This will go out by itself later." />
+      <OfflineBanner message="You can still publish." />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
         <ItemStrip
           draft={draft}

@@ -67,7 +67,7 @@ export function DraftsScreen(): ReactNode {
   return (
     <Screen>
       <TopBar title="Drafts" home="/me" />
-      <OfflineBanner message="What you published goes out by itself." />
+      <OfflineBanner message="Your drafts are safe." />
       <ScrollView contentContainerStyle={styles.list}>
         {!loaded && <RowsLoading />}
         {drafts.map((listed) => (

@@ -1,12 +1,13 @@
 import { Image } from "expo-image";
 import Check from "lucide-react-native/icons/check";
 import { useState, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { canvas } from "@/canvas";
 import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
 import { Hold } from "@/components/Hold";
 import { PhotoTag } from "@/components/PhotoTag";
+import { SidewaysList } from "@/components/SidewaysList";
 import { Text } from "@/components/Text";
 import { GUTTER, TOUCH_TARGET } from "@/constants/theme";
 import { useFileUri } from "@/features/drafts/hooks/use-file-uri";
@@ -31,22 +32,26 @@ interface Props {
 function FilterStrip({ photo, onFilter }: Pick<Props, "photo" | "onFilter">): ReactNode {
   const previews = useFilterPreviews(photo, FILTERS, SWATCH_PIXELS);
   return (
-    <ScrollView horizontal style={styles.strip} contentContainerStyle={styles.stripContent}>
-      <View role="radiogroup" aria-label="Filters" style={SWATCH_ROW}>
-        {FILTERS.map(({ id, name }, index) => (
-          <Swatch
-            key={name}
-            label={name}
-            captioned
-            side={SWATCH_SIDE}
-            selected={id === photo.filterId}
-            onPress={() => onFilter(id)}
-          >
-            <Image source={previews?.[index]} accessibilityLabel="" style={styles.layer} />
-          </Swatch>
-        ))}
-      </View>
-    </ScrollView>
+    <SidewaysList
+      role="radiogroup"
+      aria-label="Filters"
+      data={FILTERS}
+      keyExtractor={({ name }) => name}
+      initialNumToRender={FILTERS.length}
+      renderItem={({ item: { id, name }, index }) => (
+        <Swatch
+          label={name}
+          captioned
+          side={SWATCH_SIDE}
+          selected={id === photo.filterId}
+          onPress={() => onFilter(id)}
+        >
+          <Image source={previews?.[index]} accessibilityLabel="" style={styles.layer} />
+        </Swatch>
+      )}
+      style={styles.strip}
+      contentContainerStyle={SWATCH_ROW}
+    />
   );
 }
 
@@ -108,6 +113,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
   },
   hint: { flex: 1 },
-  strip: { flexGrow: 0, flexShrink: 0 },
-  stripContent: { paddingBottom: GUTTER },
+  strip: { marginBottom: GUTTER },
 });

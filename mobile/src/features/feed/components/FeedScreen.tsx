@@ -1,5 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { router, useScrollToTop } from "expo-router";
+import { router, useIsFocused, useScrollToTop } from "expo-router";
 import Camera from "lucide-react-native/icons/camera";
 import Mountain from "lucide-react-native/icons/mountain";
 import { useEffect, useRef, type ReactNode } from "react";
@@ -14,9 +14,12 @@ import { Screen } from "@/components/Screen";
 import { Wordmark } from "@/components/Wordmark";
 import { GUTTER } from "@/constants/theme";
 import { asMember, openSignInSheet } from "@/features/auth/stores/sign-in-sheet";
+import { sendDraft } from "@/features/drafts/errands";
+import { isEdit } from "@/features/drafts/lib/draft";
 import { PostCard, PostsLoading } from "@/features/posts/components/PostCard";
 import { useOnline } from "@/lib/connection";
 import { useCurrentSpace } from "@/lib/space/current-space";
+import { useQueued } from "@/lib/space/hooks";
 import { themed } from "@/lib/theme";
 import { useFeed } from "../queries";
 
@@ -35,12 +38,22 @@ function Feed({
   const styles = useStyles();
   const feed = useFeed();
   const list = useRef<FlashListRef<Post>>(null);
+  const isFocused = useIsFocused();
   useScrollToTop(list);
 
   const isShownToMember = useOnline() && isMember && feed.query.data !== undefined;
   useEffect(() => {
     if (isShownToMember) onShownToMember();
   }, [isShownToMember, onShownToMember]);
+
+  // A post will arrive at the top, so the feed goes there when the member sends one.
+  const sending = useQueued(sendDraft).filter(({ payload }) => !isEdit(payload.draft)).length;
+  const sentBefore = useRef(sending);
+  useEffect(() => {
+    if (!isFocused) return;
+    if (sending > sentBefore.current) list.current?.scrollToTop();
+    sentBefore.current = sending;
+  }, [sending, isFocused]);
 
   function refreshFromTop(): Promise<void> {
     list.current?.scrollToTop();
@@ -69,19 +82,17 @@ function Feed({
         drawDistance={800}
         skeleton={<PostsLoading />}
         empty={
-          <View style={styles.empty}>
-            <Notice
-              icon={Mountain}
-              title="No posts yet – be the first"
-              message="Share a photo from the road, or from just around the corner."
-            >
-              <Button
-                label="Camera"
-                icon={Camera}
-                onPress={() => asMember(() => router.navigate("/camera"))}
-              />
-            </Notice>
-          </View>
+          <Notice
+            icon={Mountain}
+            title="No posts yet – be the first"
+            message="Share a photo from the road, or from just around the corner."
+          >
+            <Button
+              label="Camera"
+              icon={Camera}
+              onPress={() => asMember(() => router.navigate("/camera"))}
+            />
+          </Notice>
         }
       />
     </Screen>
@@ -107,6 +118,5 @@ const useStyles = themed((colors) =>
       borderColor: colors.hairline,
     },
     actions: { flexDirection: "row" },
-    empty: { paddingTop: 96 },
   }),
 );

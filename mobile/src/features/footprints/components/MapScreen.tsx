@@ -3,7 +3,7 @@ import List from "lucide-react-native/icons/list";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import Scan from "lucide-react-native/icons/scan";
-import { useMemo, useRef, type ReactNode } from "react";
+import { useMemo, useRef, type ReactNode, type RefObject } from "react";
 import { ActivityIndicator, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Flag } from "@wayflag/contract/footprints";
@@ -14,6 +14,7 @@ import { CounterTiles } from "@/components/CounterTiles";
 import { IconButton } from "@/components/IconButton";
 import { NotLoaded } from "@/components/NotLoaded";
 import { OfflineBanner } from "@/components/OfflineBanner";
+import { PageTitle } from "@/components/PageTitle";
 import { Text } from "@/components/Text";
 import { CARD_RADIUS, GUTTER, TOUCH_TARGET } from "@/constants/theme";
 import { sendDraft } from "@/features/drafts/errands";
@@ -21,6 +22,7 @@ import { NoAnswer } from "@/lib/api/failures";
 import { useOnDemand } from "@/lib/on-demand";
 import { useQueued } from "@/lib/space/hooks";
 import { themed, useColors } from "@/lib/theme";
+import { useKeys } from "@/lib/use-keys";
 import { counted } from "@/lib/wording";
 import { useFootprints } from "../queries";
 import { openFlags } from "../usecases/open-flags";
@@ -28,6 +30,19 @@ import { NoFlagsYet } from "./NoFlagsYet";
 import { ShareButton } from "./ShareButton";
 
 const NO_FLAGS: Flag[] = [];
+const KEY_STEP = 80;
+
+function useMapKeys(map: RefObject<MapControls | null>): object {
+  return useKeys({
+    ArrowLeft: () => map.current?.panBy(-KEY_STEP, 0),
+    ArrowRight: () => map.current?.panBy(KEY_STEP, 0),
+    ArrowUp: () => map.current?.panBy(0, -KEY_STEP),
+    ArrowDown: () => map.current?.panBy(0, KEY_STEP),
+    "+": () => map.current?.zoomBy(1),
+    "=": () => map.current?.zoomBy(1),
+    "-": () => map.current?.zoomBy(-1),
+  });
+}
 
 export function MapScreen(): ReactNode {
   const styles = useStyles();
@@ -39,6 +54,7 @@ export function MapScreen(): ReactNode {
   const isChipShown = useQueued(sendDraft).length > 0;
   const [size, measure] = useSize();
   const map = useRef<MapControls>(null);
+  const keys = useMapKeys(map);
   const margins = useMemo(() => ({ top: top + 140, right: 84, bottom: 110, left: 48 }), [top]);
   const flags = footprints.data?.flags ?? NO_FLAGS;
 
@@ -54,11 +70,14 @@ export function MapScreen(): ReactNode {
 
   return (
     <View onLayout={measure} style={styles.sea}>
+      <PageTitle title="Your map" />
       {renderer && size && (
         <View
           accessible
           role="img"
           aria-label={`Map with ${counted(flags.length, "flag")}`}
+          tabIndex={0}
+          {...keys}
           style={StyleSheet.absoluteFill}
         >
           <renderer.skia.LiveMap

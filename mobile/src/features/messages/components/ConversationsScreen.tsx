@@ -54,7 +54,6 @@ function ConversationRow({ peer, lastMessage, unreadCount }: ShownConversation):
 }
 
 export function ConversationsScreen(): ReactNode {
-  const styles = useStyles();
   const conversations = useConversations();
   return (
     <Screen>
@@ -66,15 +65,13 @@ export function ConversationsScreen(): ReactNode {
         renderItem={({ item }) => <ConversationRow {...item} />}
         skeleton={<RowsLoading count={5} />}
         empty={
-          <View style={styles.empty}>
-            <Notice
-              icon={MessagesSquare}
-              title="No messages yet"
-              message="Curious about a place? Open the profile of someone who was there, and tap Message."
-            >
-              <Button label="Browse the feed" onPress={() => goToTab("/")} />
-            </Notice>
-          </View>
+          <Notice
+            icon={MessagesSquare}
+            title="No messages yet"
+            message="Curious about a place? Open the profile of someone who was there, and tap Message."
+          >
+            <Button label="Browse the feed" onPress={() => goToTab("/")} />
+          </Notice>
         }
       />
     </Screen>
@@ -94,6 +91,5 @@ const useStyles = themed((colors) =>
     },
     line: { flexDirection: "row", alignItems: "center", gap: 10 },
     fill: { flex: 1 },
-    empty: { paddingTop: 96 },
   }),
 );

@@ -51,7 +51,7 @@ function Stamp({ message, isOwn }: { message: ShownMessage; isOwn: boolean }): R
     <Tap
       aria-label={`${words}, message options`}
       onPress={offerOptions}
-      style={[styles.stamp, isOwn && styles.atRight]}
+      style={isOwn ? [styles.stamp, styles.atRight] : styles.theirStamp}
     >
       <Glyph icon={unsent ? RotateCw : Ellipsis} size={14} tone={tone} />
       {note}
@@ -135,6 +135,7 @@ const useStyles = themed((colors) =>
       backgroundColor: colors.card,
     },
     stamp: { justifyContent: "flex-end" },
+    theirStamp: { flexDirection: "row-reverse", alignItems: "center", gap: 3, paddingTop: 24 },
     note: { flexShrink: 0, paddingBottom: 3 },
   }),
 );

@@ -117,5 +117,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 11,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

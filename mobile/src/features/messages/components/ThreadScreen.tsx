@@ -101,6 +101,7 @@ export function ThreadScreen({ peerId }: { peerId: string }): ReactNode {
     <Screen>
       <TopBar
         title={<MemberLink member={peer} onPress={() => openProfile(peerId)} />}
+        subject={`Messages with ${peer.displayName}`}
         home="/messages"
       >
         <IconButton

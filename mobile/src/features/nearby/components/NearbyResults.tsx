@@ -82,7 +82,7 @@ export function NearbyResults({ centre, radiusKm, onRadiusChange, onRefresh }: P
           {wider ? (
             <Button label={`Widen to ${wider} km`} onPress={() => onRadiusChange(wider)} />
           ) : (
-            <Button label="Camera" icon={Camera} onPress={() => goToTab("/camera")} />
+            <Button label="Open camera" icon={Camera} onPress={() => goToTab("/camera")} />
           )}
         </Notice>
       }
@@ -91,7 +91,7 @@ export function NearbyResults({ centre, radiusKm, onRadiusChange, onRefresh }: P
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 6, paddingHorizontal: GUTTER, paddingBottom: 14 },
+  header: { gap: 6, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 14 },
   controls: { flexDirection: "row", alignItems: "flex-start", marginRight: -10 },
   radii: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
 });

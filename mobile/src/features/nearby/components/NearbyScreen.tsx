@@ -7,6 +7,7 @@ import { DEFAULT_RADIUS_KM, type RadiusKm } from "@wayflag/contract/nearby";
 import type { Place } from "@wayflag/contract/places";
 import { IconButton } from "@/components/IconButton";
 import { OfflineBanner } from "@/components/OfflineBanner";
+import { PageTitle } from "@/components/PageTitle";
 import { Screen } from "@/components/Screen";
 import { TabHeading } from "@/components/TabHeading";
 import { Text } from "@/components/Text";
@@ -78,6 +79,7 @@ export function NearbyScreen(): ReactNode {
 
   return (
     <Screen edges={["top"]}>
+      <PageTitle title="Nearby" />
       <TabHeading title={titleNear(here)}>
         {chosen && (
           <IconButton
@@ -94,9 +96,7 @@ export function NearbyScreen(): ReactNode {
           />
         )}
       </TabHeading>
-      <OfflineBanner
-        message={saved ? "Showing your last results." : "Nearby needs a connection."}
-      />
+      <OfflineBanner message={saved ? "Showing your last results." : "Nothing is saved yet."} />
       {(mustSearch || isSearching) && (
         <View style={styles.inset}>
           <PlaceSearchBox

@@ -36,7 +36,7 @@ export function PlaceScreen({ id }: { id: string }): ReactNode {
 
   return (
     <Screen>
-      <TopBar title="Place" home="/nearby">
+      <TopBar title="Place" subject={place?.name} home="/nearby">
         <RefreshButton onRefresh={refresh} />
       </TopBar>
       <OfflineBanner />
@@ -74,7 +74,7 @@ export function PlaceScreen({ id }: { id: string }): ReactNode {
               title="No posts here yet"
               message="Be the first to plant a flag here."
             >
-              <Button label="Camera" icon={Camera} onPress={() => goToTab("/camera")} />
+              <Button label="Open camera" icon={Camera} onPress={() => goToTab("/camera")} />
             </Notice>
           }
         />

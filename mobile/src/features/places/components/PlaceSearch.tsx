@@ -1,3 +1,4 @@
+import MapPin from "lucide-react-native/icons/map-pin";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useState, type ReactNode } from "react";
@@ -83,7 +84,14 @@ export function PlaceSearchSheet({ near, onChoose, onClose, children }: SheetPro
       onClose={onClose}
       pinned={<PlaceSearchBox autoFocus value={typed} onChangeText={setTyped} />}
     >
-      {!typed.trim() && children}
+      {!typed.trim() &&
+        (children ?? (
+          <Notice
+            icon={MapPin}
+            title="Where was this?"
+            message="Type the name of a town, a park or a landmark."
+          />
+        ))}
       <PlaceResults typed={typed} near={near} onChoose={choose} />
     </Sheet>
   );

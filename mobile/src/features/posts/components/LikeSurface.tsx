@@ -19,12 +19,21 @@ interface Props {
   postId: string;
   label: string;
   onTap: () => void;
+  /** False for a page of the carousel that is out of view. */
+  reachable?: boolean;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A post's picture: one tap opens it, and two like the post. */
-export function LikeSurface({ postId, label, onTap, style, children }: Props): ReactNode {
+export function LikeSurface({
+  postId,
+  label,
+  onTap,
+  reachable = true,
+  style,
+  children,
+}: Props): ReactNode {
   const [burst] = useState(() => new Animated.Value(1));
   const firstTap = useRef<ReturnType<typeof setTimeout>>(undefined);
   const pressedAtX = useRef(NaN);
@@ -63,6 +72,7 @@ export function LikeSurface({ postId, label, onTap, style, children }: Props): R
     <Pressable
       role="button"
       aria-label={label}
+      tabIndex={reachable ? 0 : -1}
       onPointerDown={({ nativeEvent }) => (pressedAtX.current = nativeEvent.pageX)}
       onPress={press}
       style={style}

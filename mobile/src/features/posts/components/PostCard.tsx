@@ -45,7 +45,12 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactN
       )}
       <PostReactions post={post} onComment={() => openPost(id)} />
       {!!caption && (
-        <Text numberOfLines={3} style={styles.caption}>
+        <Text
+          numberOfLines={3}
+          suppressHighlighting
+          onPress={() => openPost(id)}
+          style={styles.caption}
+        >
           {caption}
         </Text>
       )}

@@ -29,6 +29,7 @@ export function PostMedia({ post: { id, media, failureReason } }: { post: Post }
         postId={id}
         label={`View photo ${index + 1} full screen`}
         onTap={() => setViewing(photos.indexOf(item))}
+        reachable={inView}
         style={styles.page}
       >
         <Photo item={item} size="preview" contentFit="contain" />

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Post } from "@wayflag/contract/posts";
 import { Glyph } from "@/components/Glyph";
-import { Tap } from "@/components/Tap";
+import { RING_ROOM, Tap } from "@/components/Tap";
 import { Text } from "@/components/Text";
 import { asMember } from "@/features/auth/stores/sign-in-sheet";
 import { counted, formatCount } from "@/lib/wording";
@@ -52,7 +52,7 @@ export function PostReactions({
 }
 
 const styles = StyleSheet.create({
-  reactions: { flexDirection: "row", gap: 16 },
-  reaction: { flexDirection: "row", alignItems: "center", gap: 6 },
+  reactions: { flexDirection: "row", gap: 22 },
+  reaction: { flexDirection: "row", alignItems: "center", gap: 6, ...RING_ROOM },
   send: { justifyContent: "flex-end", marginLeft: "auto" },
 });

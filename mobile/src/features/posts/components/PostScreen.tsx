@@ -110,7 +110,7 @@ export function PostScreen({ id }: { id: string }): ReactNode {
   const offerOptions = post?.author.id === account.id ? offerAuthorChoices : offerReaderChoices;
   return (
     <Screen>
-      <TopBar title="Post">
+      <TopBar title="Post" subject={post ? `Post by ${post.author.displayName}` : undefined}>
         {post && (
           <IconButton
             icon={Ellipsis}

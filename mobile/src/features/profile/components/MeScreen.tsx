@@ -8,6 +8,7 @@ import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { OfflineBanner } from "@/components/OfflineBanner";
+import { PageTitle } from "@/components/PageTitle";
 import { RowGroup } from "@/components/Rows";
 import { Screen } from "@/components/Screen";
 import { TabHeading } from "@/components/TabHeading";
@@ -31,6 +32,7 @@ export function MeScreen(): ReactNode {
 
   return (
     <Screen edges={["top"]}>
+      <PageTitle title="Me" />
       <TabHeading title="Me">
         {shared && (
           <IconButton icon={Share} label="Share profile" onPress={() => shareProfile(shared)} />

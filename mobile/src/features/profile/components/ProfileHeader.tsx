@@ -60,7 +60,7 @@ export function ProfileHeader({ profile, withoutBio, onEdit, children }: Props):
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 8, paddingHorizontal: GUTTER },
+  header: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 10 },
   card: { flexDirection: "row", alignItems: "center", gap: 14, padding: GUTTER },
   words: { flex: 1, gap: 2 },
   heading: { marginVertical: 10 },

@@ -6,7 +6,6 @@ import MessageSquare from "lucide-react-native/icons/message-square";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import type { Profile } from "@wayflag/contract/members";
 import { RowsLoading } from "@/components/Bone";
 import { Button } from "@/components/Button";
@@ -33,28 +32,26 @@ function ProfileWithPosts({ profile, isOwn }: { profile: Profile; isOwn: boolean
     <PostGrid
       list={useMemberPosts(id)}
       header={
-        <View style={styles.header}>
-          <ProfileHeader
-            profile={profile}
-            withoutBio={`On Wayflag since ${format(createdAt, "MMMM yyyy")}`}
-          >
-            {isOwn ? (
-              <Button
-                label="Edit profile"
-                look="quiet"
-                icon={Pencil}
-                onPress={() => router.push("/settings/profile")}
-              />
-            ) : (
-              <Button
-                label="Message"
-                icon={MessageSquare}
-                onPress={() => router.push(`/messages/${id}`)}
-              />
-            )}
-            <TravelogueShelf memberId={id} />
-          </ProfileHeader>
-        </View>
+        <ProfileHeader
+          profile={profile}
+          withoutBio={`On Wayflag since ${format(createdAt, "MMMM yyyy")}`}
+        >
+          {isOwn ? (
+            <Button
+              label="Edit profile"
+              look="quiet"
+              icon={Pencil}
+              onPress={() => router.push("/settings/profile")}
+            />
+          ) : (
+            <Button
+              label="Message"
+              icon={MessageSquare}
+              onPress={() => router.push(`/messages/${id}`)}
+            />
+          )}
+          <TravelogueShelf memberId={id} />
+        </ProfileHeader>
       }
       empty={
         <Notice
@@ -75,7 +72,7 @@ export function ProfileScreen({ id }: { id: string }): ReactNode {
 
   return (
     <Screen>
-      <TopBar title="Profile">
+      <TopBar title="Profile" subject={profile?.displayName}>
         {profile && (
           <IconButton icon={Share} label="Share profile" onPress={() => shareProfile(profile)} />
         )}
@@ -104,5 +101,3 @@ export function ProfileScreen({ id }: { id: string }): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ header: { paddingTop: 12 } });

@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingTop: 14,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import Play from "lucide-react-native/icons/play";
 import { useState, type ReactNode } from "react";
-import { FlatList, Linking, StyleSheet, View } from "react-native";
+import { Linking, StyleSheet, View } from "react-native";
 import type { MediaItem } from "@wayflag/contract/media";
 import type { Report } from "@wayflag/contract/moderation";
 import { Avatar } from "@/components/Avatar";
@@ -11,6 +11,7 @@ import { Photo } from "@/components/Photo";
 import { PhotoTag } from "@/components/PhotoTag";
 import { MemberLink } from "@/components/MemberLink";
 import { Row, RowGroup } from "@/components/Rows";
+import { SidewaysList } from "@/components/SidewaysList";
 import { Tap } from "@/components/Tap";
 import { Text } from "@/components/Text";
 import { CONTROL_RADIUS, GUTTER } from "@/constants/theme";
@@ -55,8 +56,7 @@ export function ReportCard({ report }: { report: Report }): ReactNode {
           <MemberLink member={author} onPress={() => router.push(`/members/${author.id}`)} />
           {kind === "member" && !!author.avatarUrl && <Avatar member={author} size={160} />}
           {media.length > 0 && (
-            <FlatList
-              horizontal
+            <SidewaysList
               data={media}
               renderItem={({ item, index }) => <Exhibit item={item} number={index + 1} />}
             />

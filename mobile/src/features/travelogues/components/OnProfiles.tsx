@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 import BookOpen from "lucide-react-native/icons/book-open";
 import type { ReactNode } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Row } from "@/components/Rows";
+import { SidewaysList } from "@/components/SidewaysList";
 import { Text } from "@/components/Text";
 import { GUTTER } from "@/constants/theme";
 import { useColumnWidth } from "@/lib/layout";
@@ -34,8 +35,7 @@ export function TravelogueShelf({ memberId }: { memberId: string }): ReactNode {
       <Text role="heading" aria-level={2} variant="title" style={styles.heading}>
         Travelogues
       </Text>
-      <FlatList
-        horizontal
+      <SidewaysList
         data={items}
         renderItem={({ item }) => (
           <View style={{ width }}>
@@ -43,7 +43,6 @@ export function TravelogueShelf({ memberId }: { memberId: string }): ReactNode {
           </View>
         )}
         onEndReached={() => void (query.hasNextPage && query.fetchNextPage())}
-        showsHorizontalScrollIndicator={false}
         style={styles.shelf}
         contentContainerStyle={styles.cards}
       />

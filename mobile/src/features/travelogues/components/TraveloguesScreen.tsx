@@ -41,15 +41,13 @@ export function TraveloguesScreen(): ReactNode {
           </Loading>
         }
         empty={
-          <View style={styles.empty}>
-            <Notice
-              icon={BookOpen}
-              title="No travelogues yet"
-              message="Wayflag finds the trips in your photos. Tick the best, add a few words, and send your family the link."
-            >
-              <Button label="Start a travelogue" onPress={startNew} />
-            </Notice>
-          </View>
+          <Notice
+            icon={BookOpen}
+            title="No travelogues yet"
+            message="Wayflag finds the trips in your photos. Tick the best, add a few words, and send your family the link."
+          >
+            <Button label="Start a travelogue" onPress={startNew} />
+          </Notice>
         }
       />
     </Screen>
@@ -58,5 +56,4 @@ export function TraveloguesScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: GUTTER, paddingTop: GUTTER },
-  empty: { paddingTop: 96 },
 });

@@ -72,5 +72,5 @@ export function LinkScreen({ token }: { token: string }): ReactNode {
 
 const styles = StyleSheet.create({
   author: { flexDirection: "row", alignItems: "center", gap: 10, paddingVertical: 6 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });

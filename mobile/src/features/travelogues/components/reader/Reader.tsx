@@ -13,10 +13,12 @@ import { useOnDemand } from "@/lib/on-demand";
 import { dayHeading, intoChapters } from "../../lib/days";
 import { ChapterHeading } from "../ChapterHeading";
 import { RouteMap } from "../RouteMap";
-import { Cover } from "./Cover";
+import { Cover, useCoverHeight } from "./Cover";
 
 /** A photo taller than this is shown whole inside a frame of this shape. */
 const TALLEST = 1 / 2;
+/** With less of the cover left than this, its title runs under the buttons. */
+const LEAST_COVER = 120;
 
 type ReaderRow = Block | { kind: "day"; heading: string; photos: PhotoBlock[] };
 
@@ -39,18 +41,27 @@ function rowsOf({ blocks, startDate }: Travelogue): ReaderRow[] {
   );
 }
 
+/** A day that was spent in one place has that place as its heading. */
+function isNamedByHeading({ day, place }: PhotoBlock, photos: PhotoBlock[]): boolean {
+  return (
+    !place?.town && photos.every((other) => other.day !== day || other.place?.id === place?.id)
+  );
+}
+
 interface Props {
   travelogue: Travelogue;
   /** Stands between the cover and the route. */
   children: ReactNode;
   footer?: ReactNode;
+  onCoverShownChange?: (shown: boolean) => void;
 }
 
-export function Reader({ travelogue, children, footer }: Props): ReactNode {
+export function Reader({ travelogue, children, footer, onCoverShownChange }: Props): ReactNode {
   const Viewer = useOnDemand(viewer).module;
   const [viewing, setViewing] = useState<number | null>(null);
   const rows = useMemo(() => rowsOf(travelogue), [travelogue]);
   const photos = photosIn(travelogue.blocks);
+  const coverEnd = useCoverHeight() - LEAST_COVER;
 
   function renderPhoto(photo: PhotoBlock): ReactElement {
     const { media, place } = photo;
@@ -64,7 +75,7 @@ export function Reader({ travelogue, children, footer }: Props): ReactNode {
         >
           <Photo item={media} size="preview" contentFit="contain" />
         </Tap>
-        {place && travelogue.placeCount > 1 && (
+        {place && travelogue.placeCount > 1 && !isNamedByHeading(photo, photos) && (
           <View style={styles.place}>
             <Glyph icon={MapPin} size={14} tone="quiet" />
             <Text variant="small" tone="quiet">
@@ -98,6 +109,7 @@ export function Reader({ travelogue, children, footer }: Props): ReactNode {
         getItemType={({ kind }) => kind}
         renderItem={({ item }) => renderRow(item)}
         drawDistance={1200}
+        onScroll={({ nativeEvent }) => onCoverShownChange?.(nativeEvent.contentOffset.y < coverEnd)}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <>
@@ -122,7 +134,7 @@ export function Reader({ travelogue, children, footer }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  opening: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 8 },
+  opening: { gap: 12, paddingHorizontal: GUTTER, paddingTop: 14 },
   day: { paddingHorizontal: GUTTER, paddingTop: 24 },
   block: { paddingHorizontal: GUTTER, paddingTop: 10 },
   photo: { borderRadius: CARD_RADIUS, overflow: "hidden" },

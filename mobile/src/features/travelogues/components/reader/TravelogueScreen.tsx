@@ -28,7 +28,7 @@ import { removeTravelogue, sendFlag } from "../../errands";
 import { useSending, useTravelogue } from "../../queries";
 import { discardTravelogueDraft, startTravelogueEdit } from "../../usecases/drafting";
 import { SendingScreen } from "../SendingScreen";
-import { FloatingBar } from "./Cover";
+import { FloatingBar } from "./FloatingBar";
 import { LinkSheet } from "./LinkSheet";
 import { Reader } from "./Reader";
 
@@ -95,6 +95,7 @@ function PublishedTravelogue({ id }: { id: string }): ReactNode {
   const { account, space } = useMember();
   const query = useTravelogue(id);
   const [sharing, setSharing] = useState(false);
+  const [onPhoto, setOnPhoto] = useState(true);
   const travelogue = query.data;
   if (!travelogue || isGone(query.error)) {
     return (
@@ -114,7 +115,7 @@ function PublishedTravelogue({ id }: { id: string }): ReactNode {
     );
   return (
     <Screen edges={["bottom"]}>
-      <Reader travelogue={travelogue}>
+      <Reader travelogue={travelogue} onCoverShownChange={setOnPhoto}>
         {isOwn ? (
           <FlagOffer travelogue={travelogue} />
         ) : (
@@ -122,11 +123,21 @@ function PublishedTravelogue({ id }: { id: string }): ReactNode {
         )}
       </Reader>
       <OfflineBanner />
-      <FloatingBar>
+      <FloatingBar title={travelogue.title} onPhoto={onPhoto}>
         {isOwn && (
-          <IconButton icon={Link} label="Secret link" onPhoto onPress={() => setSharing(true)} />
+          <IconButton
+            icon={Link}
+            label="Secret link"
+            onPhoto={onPhoto}
+            onPress={() => setSharing(true)}
+          />
         )}
-        <IconButton icon={Ellipsis} label="Travelogue options" onPhoto onPress={offerOptions} />
+        <IconButton
+          icon={Ellipsis}
+          label="Travelogue options"
+          onPhoto={onPhoto}
+          onPress={offerOptions}
+        />
       </FloatingBar>
       {sharing && <LinkSheet travelogue={travelogue} onClose={() => setSharing(false)} />}
     </Screen>
