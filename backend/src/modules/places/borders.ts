@@ -12,6 +12,8 @@ const ISO_COUNTRIES: Record<string, string> = {
 /** Much-visited ground that the simplified outlines give to the neighbour. Model-labelled. */
 const MISDRAWN = [
   { country: "BR", lat: -25.687, lng: -54.434, radiusKm: 0.75 }, // The trail along Iguaçu Falls
+  { country: "BR", lat: -25.65, lng: -54.437, radiusKm: 1.3 }, // The Macuco trail
+  { country: "BR", lat: -25.607, lng: -54.481, radiusKm: 1.7 }, // The park's gate and the airport
 ];
 
 /** The outlines take 20 MB, so a server loads them when it first needs them. */

@@ -69,6 +69,10 @@ export async function searchByName(
   const matches = await findByName(db, { ...readingsOf(folded), start: folded, ...near });
   const misspelling = (matches[0]?.score ?? 0) < CONVINCING_SCORE && misspellingOf(typed);
   if (misspelling) matches.push(...(await findByMisspelling(db, { ...misspelling, ...near })));
+  // "amsterdm netherlands" may lack only its comma.
+  const qualified =
+    matches.length === 0 && folded.includes(" ") && misspellingOf(folded.replace(/ (?=\S+$)/, ","));
+  if (qualified) matches.push(...(await findByMisspelling(db, { ...qualified, ...near })));
   const sound = matches.length === 0 && soundOf(folded);
   if (sound)
     matches.push(
