@@ -81,6 +81,11 @@ export async function lockMember(
   return row;
 }
 
+/** Comes before a member's write locks a post: their deletion takes the two in that order too. */
+export async function holdWriter(tx: Queries, id: string): Promise<void> {
+  await lockMember(tx, id, "key share");
+}
+
 /** Every row with a `memberReference` goes too. */
 export async function deleteMember(tx: Queries, id: string): Promise<void> {
   await tx.delete(members).where(eq(members.id, id));

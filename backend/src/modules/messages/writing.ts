@@ -3,7 +3,7 @@ import type { Message, NewMessage } from "@wayflag/contract/messages";
 import type { Context, Viewer } from "@/core/context";
 import type { Queries } from "@/core/database";
 import { createOnce } from "@/core/repeatable-writes";
-import { holdVisibleMember } from "@/modules/members/repository";
+import { holdVisibleMember, holdWriter } from "@/modules/members/repository";
 import { lockVisiblePost } from "@/modules/posts/repository";
 import { requirePeer } from "./reading";
 import {
@@ -38,6 +38,7 @@ export async function deliver(
       kind: "message",
       ownerId: senderId,
       async create(tx) {
+        await holdWriter(tx, senderId);
         if (!(await holdVisibleMember(tx, recipientId, senderId))) throw notFound("member");
         if (postId && !(await lockVisiblePost(tx, postId, senderId))) throw notFound("post");
         sides = await appendMessage(tx, { ...input, senderId });

@@ -9,10 +9,13 @@ export async function uncountReactions(tx: Queries, memberId: string): Promise<v
       union all
       select post_id, 0, 1 from comments where author_id = ${memberId}
     ) each_one group by post_id`;
-  // Locked first, so that the counting sees what others have just removed; and in order, so that
-  // two members who leave together can't deadlock.
+  // Locked first, so that the counting sees what others have just removed; and in order, with
+  // their own, so that two members who leave together can't deadlock.
   await tx.execute(sql`
-    select from posts where id in (select post_id from (${reactions}) theirs)
+    select from posts where id in (
+      select post_id from (${reactions}) theirs
+      union select id from posts where author_id = ${memberId}
+    )
     order by id for no key update`);
   await tx.execute(sql`
     update posts

@@ -4,6 +4,7 @@ import type { Caller, Context, Viewer } from "@/core/context";
 import type { Queries } from "@/core/database";
 import { timeCursor, timePageOf, type Page } from "@/core/paging";
 import { createOnce, spendId } from "@/core/repeatable-writes";
+import { holdWriter } from "@/modules/members/repository";
 import { bylineView } from "@/modules/members/views";
 import { findPost, lockVisiblePost, updatePost, type PostRow } from "../repository";
 import {
@@ -49,6 +50,7 @@ export function writeComment(
     kind: "comment",
     ownerId: memberId,
     async create(tx) {
+      await holdWriter(tx, memberId);
       const post = await lockVisiblePost(tx, postId, memberId);
       if (!post) throw notFound("post");
       await insertComment(tx, { id, postId, authorId: memberId, text });

@@ -1,6 +1,7 @@
 import { notFound } from "@wayflag/contract/errors";
 import type { Post } from "@wayflag/contract/posts";
 import type { Context, Viewer } from "@/core/context";
+import { holdWriter } from "@/modules/members/repository";
 import { lockVisiblePost, updatePost } from "../repository";
 import { writeLike } from "./repository";
 
@@ -11,6 +12,7 @@ export function setLiked(
   liked: boolean,
 ): Promise<Pick<Post, "liked" | "likeCount">> {
   return db.transaction(async (tx) => {
+    await holdWriter(tx, memberId);
     const post = await lockVisiblePost(tx, postId, memberId);
     if (!post) throw notFound("post");
     const likeCount = post.likeCount + (await writeLike(tx, postId, memberId, liked));
