@@ -12,6 +12,7 @@ import {
 import { forgetDraft, queuedDraft } from "@/features/drafts/usecases/drafting";
 import { sendWithItems, type ExportPhoto } from "@/features/drafts/usecases/upload-items";
 import { changeCachedPost, reloadWhatShowsPosts } from "@/features/posts/lib/cache";
+import { isRefusal } from "@/lib/api/failures";
 import { newId } from "@/lib/ids";
 import { handle, stopIfAborted, type Attempt, type Handler } from "@/lib/outbox/errand";
 import type { MemberSpace } from "@/lib/space/member-space";
@@ -41,14 +42,26 @@ async function writePost(
   draft: Draft,
   editId: string,
   media: NewOrKeptItem[],
+  { signal }: Attempt,
 ): Promise<Post> {
   const { postId: id, baseVersion, caption, visibility } = draft;
   const content = { id, caption, visibility, ...placeChoiceOf(draft) };
-  if (baseVersion !== null)
-    return space.api.call(editPost, { ...content, media, editId, baseVersion });
-
-  await space.collection(DRAFTS).update(draft.id, () => ({ mayBeOnServer: true }));
-  return space.api.call(publishPost, { ...content, media: media.filter((item) => "type" in item) });
+  const mark = (mayBeOnServer: boolean): Promise<void> =>
+    space.collection(DRAFTS).update(draft.id, () => ({ mayBeOnServer }));
+  await mark(true);
+  // Another tab may have taken the draft back before it could see the mark.
+  stopIfAborted(signal);
+  if (baseVersion === null)
+    return space.api.call(publishPost, {
+      ...content,
+      media: media.filter((item) => "type" in item),
+    });
+  try {
+    return await space.api.call(editPost, { ...content, media, editId, baseVersion });
+  } catch (error) {
+    if (isRefusal(error, "stale_copy")) await mark(false);
+    throw error;
+  }
 }
 
 async function untilProcessed(space: MemberSpace, written: Post, attempt: Attempt): Promise<Post> {
@@ -73,7 +86,7 @@ export function composeHandlers(space: MemberSpace, exportPhoto: ExportPhoto): H
   async function send(draft: Draft, editId: string, attempt: Attempt): Promise<void> {
     const shipment = { ...attempt, space, exportPhoto, items: draft.items };
     const written = await sendWithItems(shipment, (media) =>
-      writePost(space, draft, editId, media),
+      writePost(space, draft, editId, media, attempt),
     );
     const post = await untilProcessed(space, written, attempt);
     stopIfAborted(attempt.signal);

@@ -67,7 +67,7 @@ export const draft = z.object({
   visibility,
   /** Null until the member has put something into it. */
   changedAt: z.number().nullable(),
-  /** True once a request to publish has left the device, whether or not it arrived. */
+  /** True once a request to publish or save has left the device, whether or not it arrived. */
   mayBeOnServer: z.boolean(),
 });
 export type Draft = z.infer<typeof draft>;

@@ -57,21 +57,23 @@ export function queuedDraft(space: MemberSpace, id: string): Entry | undefined {
   return space.outbox.queued(sendDraft).find(({ subject }) => subject === id);
 }
 
-/** The server keeps what it has for a known id, and would ignore a new filter or trim. */
-function underNewIds(items: DraftItem[]): DraftItem[] {
-  return items.map((item) => (item.type === "posted" ? item : { ...item, id: newId() }));
-}
-
-/** The server answers a known id with the old post, so that one is deleted and this starts afresh. */
+/**
+ * Undoes what an earlier try may have put on the server: a new post, or an edit's new items. They
+ * start afresh under new ids, since the server answers a known id with what it has.
+ */
 async function abandonEarlierTry(space: MemberSpace, id: string): Promise<void> {
   const drafts = space.collection(DRAFTS);
   const draft = await drafts.readStored(id);
   if (!draft?.mayBeOnServer) return;
-  // The deletion comes first: killed in between, the draft still knows of its post.
-  await space.outbox.add(removePost, { postId: draft.postId });
-  await drafts.update(id, ({ items }) => ({
-    postId: newId(),
-    items: underNewIds(items),
+  const { postId } = draft;
+  const itemIds = draft.items.flatMap((item) => (item.type === "posted" ? [] : item.id));
+  // The undoing is queued first: killed in between, the draft still knows of its try.
+  if (!isEdit(draft)) await space.outbox.add(removePost, { postId });
+  else if (itemIds.length > 0) await space.outbox.add(retractItems, { postId, itemIds });
+  await drafts.update(id, ({ items, seenItemIds }) => ({
+    postId: isEdit(draft) ? postId : newId(),
+    items: items.map((item) => (item.type === "posted" ? item : { ...item, id: newId() })),
+    seenItemIds: seenItemIds?.concat(itemIds),
     mayBeOnServer: false,
   }));
 }
@@ -99,20 +101,8 @@ export async function submitDraft(space: MemberSpace, { id }: Draft): Promise<vo
 
 /** Takes a draft back from the outbox, so that it can be changed or discarded. */
 export async function recallDraft(space: MemberSpace, id: string): Promise<void> {
-  const wasQueued = queuedDraft(space, id);
   await space.outbox.withdrawSubject(sendDraft, id);
-  const drafts = space.collection(DRAFTS);
-  const draft = drafts.get(id);
-  if (!draft || !isEdit(draft)) return abandonEarlierTry(space, id);
-
-  const itemIds = draft.items.flatMap((item) => (item.type === "posted" ? [] : item.id));
-  if (!wasQueued || itemIds.length === 0) return;
-  // The server may be cutting its video already, and would go on to show it.
-  await space.outbox.add(retractItems, { postId: draft.postId, itemIds });
-  await drafts.update(id, ({ items, seenItemIds = [] }) => ({
-    items: underNewIds(items),
-    seenItemIds: [...seenItemIds, ...itemIds],
-  }));
+  await abandonEarlierTry(space, id);
 }
 
 /** Puts a stale edit on top of the post as it is now. Items added elsewhere join it, so none is lost. */

@@ -40,8 +40,8 @@ function authorChoices(space: MemberSpace, travelogue: Travelogue): Choice[] {
   }
   async function remove(): Promise<void> {
     goBack("/travelogues");
-    await discardTravelogueDraft(space, id);
     await space.outbox.add(removeTravelogue, { id });
+    await discardTravelogueDraft(space, id);
   }
   const question = {
     title: "Delete this travelogue?",
