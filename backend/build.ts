@@ -6,6 +6,9 @@ import { build } from "esbuild";
 import manifest from "./package.json";
 import { WEB_APP_DIR } from "./src/folders";
 
+/** Our own workspaces are TypeScript source. The other two are hundreds of modules, which cost memory one by one. */
+const BUNDLED = /^(@wayflag\/.*|drizzle-orm|zod)$/;
+
 /** The server sends these copies as they are, so no request pays for compression. */
 async function precompress(path: string): Promise<void> {
   const bytes = await readFile(path);
@@ -26,8 +29,7 @@ await build({
   platform: "node",
   target: "node20",
   sourcemap: true,
-  // Our own workspaces are TypeScript source, so they go into the bundle.
-  external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith("@wayflag/")),
+  external: Object.keys(manifest.dependencies).filter((name) => !BUNDLED.test(name)),
 });
 
 const webFiles = await readdir(WEB_APP_DIR, { recursive: true });

@@ -8,7 +8,7 @@ import { closeApp, createApp } from "@/http/app";
 import { describeApi } from "@/http/openapi";
 import { SocketApi } from "@/http/socket-api";
 import { JOBS, ROUTES } from "@/modules";
-import { authenticate } from "@/modules/auth/sessions";
+import { tokenCheck } from "@/modules/auth/sessions";
 import { closeContext, openContext, type Parts } from "@/parts";
 
 export interface Server {
@@ -25,7 +25,7 @@ export async function startServer(parts: Parts): Promise<Server> {
   const app = await createApp(context, parts.webAppDir);
   const routes: string[] = [];
   app.addHook("onRoute", ({ method, url }) => void routes.push(`${String(method)} ${url}`));
-  const checkToken = authenticate.bind(null, context);
+  const checkToken = tokenCheck(context);
   const api = new Api(app, context, checkToken);
   const events = new SocketApi(context, checkToken);
   for (const addRoutes of ROUTES) addRoutes(api, context, events);

@@ -28,13 +28,13 @@ const footprints = footprintCounts.extend({
 });
 export type Footprints = z.infer<typeof footprints>;
 
-interface Countable extends Pick<Flag, "placeId" | "countryCode" | "posts"> {
-  townId?: string | null;
+export function countriesOf(flags: Flag[]): string[] {
+  return [...new Set(flags.map(({ countryCode }) => countryCode))].filter((code) => code !== null);
 }
 
-export function countFootprints(flags: Countable[]): FootprintCounts {
+export function countFootprints(flags: Flag[]): FootprintCounts {
   return {
-    countries: new Set(flags.flatMap(({ countryCode }) => countryCode ?? [])).size,
+    countries: countriesOf(flags).length,
     cities: new Set(flags.map((counted) => counted.townId ?? counted.placeId)).size,
     posts: flags.reduce((sum, { posts }) => sum + posts, 0),
   };

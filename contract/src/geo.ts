@@ -24,8 +24,9 @@ export function distanceKm(from: Position, to: Position): number {
 }
 
 export function roundPosition({ lat, lng }: Position, decimals: number): Position {
+  const scale = 10 ** decimals;
   // Adding 0 turns -0 into 0.
-  const round = (degrees: number): number => Number(degrees.toFixed(decimals)) + 0;
+  const round = (degrees: number): number => Math.round(degrees * scale) / scale + 0;
   return { lat: round(lat), lng: round(lng) };
 }
 

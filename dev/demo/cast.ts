@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 import type { Caller, Context } from "@wayflag/backend/core/context";
 import { findAccount } from "@wayflag/backend/modules/auth/repository";
 import { signInWithPassword, signUpWithPassword } from "@wayflag/backend/modules/auth/service";
-import { authenticate } from "@wayflag/backend/modules/auth/sessions";
+import { tokenCheck } from "@wayflag/backend/modules/auth/sessions";
 import { updateMember } from "@wayflag/backend/modules/members/repository";
 import { DEMO_MEMBERS, DEMO_PASSWORD } from "./members";
 
@@ -18,7 +18,7 @@ export async function gatherCast(context: Context): Promise<Cast> {
       ? await signInWithPassword(context, { ...login, ip: "127.0.0.1" }, origin)
       : await signUpWithPassword(context, { ...login, displayName }, origin);
     await updateMember(context.db, user.id, { bio });
-    callers.push({ origin, viewer: await authenticate(context, accessToken) });
+    callers.push({ origin, viewer: await tokenCheck(context)(accessToken) });
   }
   return (member) => {
     const caller = callers[member];

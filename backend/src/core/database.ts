@@ -18,6 +18,8 @@ export function openDatabase(settings: DatabaseSettings, log: Logger): Database 
     connectionString: settings.DATABASE_URL,
     max: settings.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: 10_000,
+    // The compiler would spend 100 ms on every call of a query that the planner overrates.
+    options: "-c jit=off",
   });
   // Without listeners, a dropped connection would end the process.
   const noteLoss = (err: Error): void => log.warn({ err }, "database connection lost");

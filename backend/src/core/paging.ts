@@ -24,10 +24,11 @@ export function pageOf<Row>(
 ): Page<Row[]> {
   const shown = rows.slice(0, size);
   const last = rows.length > shown.length ? shown.at(-1) : undefined;
-  return new Page(
-    shown,
-    last ? Buffer.from(JSON.stringify(sortKey(last))).toString("base64url") : null,
-  );
+  return new Page(shown, last ? writeCursor(sortKey(last)) : null);
+}
+
+export function writeCursor(sortKey: (string | number)[]): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString("base64url");
 }
 
 export function readCursor<Key>(cursor: string, sortKey: z.ZodType<Key>): Key {
@@ -62,7 +63,20 @@ export function beforeCursor({ createdAt, id }: TimeOrdered<SQLWrapper, SQLWrapp
   return sql`(${createdAt}, ${id}) < (${sql.placeholder("beforeTime")}::timestamptz, ${sql.placeholder("beforeId")}::uuid)`;
 }
 
-/** For `orderBy`. drizzle's own `limit` is a parameter, which makes PostgreSQL plan every call. */
-export function newestPage({ createdAt, id }: TimeOrdered<SQLWrapper, SQLWrapper>): SQL {
-  return sql`${createdAt} desc, ${id} desc limit ${sql.raw(String(PAGE_FETCH_SIZE))}`;
+/** drizzle's own `limit` is a parameter, which makes PostgreSQL plan every call. */
+const PLAIN_LIMIT = sql.raw(`limit ${PAGE_FETCH_SIZE}`);
+
+/**
+ * For a list that is usually short, such as one member's or one place's. Expecting less than a
+ * page, the planner would fetch and sort all of it, in Paris too. With a limit that it can't read,
+ * it walks the index and stops.
+ */
+export const UNSEEN_LIMIT = sql.raw(`limit (select ${PAGE_FETCH_SIZE})`);
+
+/** For `orderBy`. */
+export function newestPage(
+  { createdAt, id }: TimeOrdered<SQLWrapper, SQLWrapper>,
+  limit = PLAIN_LIMIT,
+): SQL {
+  return sql`${createdAt} desc, ${id} desc ${limit}`;
 }

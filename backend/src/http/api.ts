@@ -1,5 +1,6 @@
 import { basename, dirname } from "node:path";
-import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
+import { constants } from "node:zlib";
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from "fastify";
 import { z } from "zod";
 import { API_BASE, takesBody, type Endpoint } from "@wayflag/contract/endpoint";
 import { Refusal } from "@wayflag/contract/errors";
@@ -8,8 +9,15 @@ import { Page } from "@/core/paging";
 import { createRequestLimits, type RequestLimits } from "./rate-limits";
 import type { LinkPreview } from "./web-app";
 
-/** A page of posts is smaller than this, and is served often enough for the work to count. */
-const COMPRESSED_FROM_BYTES = 64_000;
+const COMPRESSION: RouteShorthandOptions["compress"] = {
+  // A page of posts is smaller than this, and is served often enough for the work to count.
+  threshold: 64_000,
+  encodings: ["br", "gzip"],
+  brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+  zlibOptions: { level: 3 },
+};
+
+const MOST_BYTES_PER_CODE_UNIT = 3;
 
 type Answer<Data extends z.ZodType> = Promise<
   (z.input<Data> extends null ? void : z.input<Data>) | Page<z.input<Data>>
@@ -59,10 +67,20 @@ function inputOf<Input extends z.ZodObject>(
 }
 
 /** Parsing drops every field that the contract doesn't name, so none can leak. */
-export function envelope({ data }: Endpoint, answer: unknown): object {
-  return answer instanceof Page
-    ? { data: data.parse(answer.data), meta: { nextCursor: answer.nextCursor } }
-    : { data: data.parse(answer ?? null), meta: {} };
+export function envelopeFor(endpoint: Endpoint): (answer: unknown) => object {
+  const data = z.compile(endpoint.data);
+  return (answer) =>
+    answer instanceof Page
+      ? { data: data.parse(answer.data), meta: { nextCursor: answer.nextCursor } }
+      : { data: data.parse(answer ?? null), meta: {} };
+}
+
+/** Encodes in one pass, into room that is sure to be enough. Text would be measured twice first. */
+function asJson(reply: FastifyReply, body: object): Buffer {
+  const text = JSON.stringify(body);
+  const room = Buffer.allocUnsafe(text.length * MOST_BYTES_PER_CODE_UNIT);
+  reply.type("application/json; charset=utf-8");
+  return room.subarray(0, room.write(text));
 }
 
 /** Binds the contract's endpoints to Fastify: bearer check, rate limit, input and envelope. */
@@ -83,11 +101,12 @@ export class Api {
     endpoint: Endpoint<Input, Data>,
     handle: (input: z.output<Input>, caller: Caller, request: FastifyRequest) => Answer<Data>,
   ): void {
-    this.add({ ...endpoint, open: false }, async (request) => {
+    const envelope = envelopeFor(endpoint);
+    this.add({ ...endpoint, open: false }, async (request, reply) => {
       const viewer = await this.requireViewer(request);
       await this.limit(request, viewer);
       const caller = { viewer, origin: this.originOf(request) };
-      return envelope(endpoint, await handle(inputOf(endpoint, request), caller, request));
+      return asJson(reply, envelope(await handle(inputOf(endpoint, request), caller, request)));
     });
   }
 
@@ -97,14 +116,15 @@ export class Api {
     handle: (input: z.output<Input>, visitor: Visitor) => Answer<Data>,
     { limitedAs = endpoint.method }: { limitedAs?: Endpoint["method"] } = {},
   ): void {
-    this.add({ ...endpoint, open: true }, async (request) => {
+    const envelope = envelopeFor(endpoint);
+    this.add({ ...endpoint, open: true }, async (request, reply) => {
       await this.limit({ method: limitedAs, ip: request.ip }, null);
       const visitor: Visitor = {
         origin: this.originOf(request),
         ip: request.ip,
         identify: () => this.identify(request),
       };
-      return envelope(endpoint, await handle(inputOf(endpoint, request), visitor));
+      return asJson(reply, envelope(await handle(inputOf(endpoint, request), visitor)));
     });
   }
 
@@ -158,7 +178,7 @@ export class Api {
     this.app.route({
       method: endpoint.method,
       url: API_BASE + endpoint.path,
-      compress: { threshold: COMPRESSED_FROM_BYTES, encodings: ["br", "gzip"] },
+      compress: COMPRESSION,
       handler: (request, reply) => handler(request, reply.header("cache-control", "no-store")),
     });
   }

@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import files from "@fastify/static";
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from "fastify";
+import helmet from "helmet";
 import { FILE_BYTES_LIMIT } from "@wayflag/contract/limits";
 import type { Context } from "@/core/context";
 import { BODY_MEGABYTES, sendFailure } from "./errors";
@@ -48,10 +48,14 @@ export async function createApp(
     methods: ["GET", "HEAD", "POST", "PUT", "PATCH", "DELETE"],
     maxAge: 7200,
   });
-  await app.register(helmet, {
+  // Built once. @fastify/helmet would build it again for every request.
+  const addSafetyHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
     crossOriginResourcePolicy: { policy: "cross-origin" },
   });
+  app.addHook("onRequest", (request, reply, done) =>
+    addSafetyHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(compress, { global: false });
   await app.register(multipart, { limits: { fileSize: FILE_BYTES_LIMIT, files: 1, fields: 10 } });
   await app.register(files, { serve: false });

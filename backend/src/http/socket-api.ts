@@ -1,16 +1,18 @@
 import { randomUUID } from "node:crypto";
-import { decodeJwt } from "jose/jwt/decode";
+import { createDecoder } from "fast-jwt";
 import type { z } from "zod";
 import type { Endpoint } from "@wayflag/contract/endpoint";
 import type { Failure } from "@wayflag/contract/errors";
 import type { ClientEvents } from "@wayflag/contract/messages";
 import type { Context, Viewer } from "@/core/context";
 import type { MemberSocket } from "@/core/sockets";
-import { bearerTokenIn, envelope, parseInput, signInRequired } from "./api";
+import { bearerTokenIn, envelopeFor, parseInput, signInRequired } from "./api";
 import { refusalFor } from "./errors";
 import { createRequestLimits, type RequestLimits } from "./rate-limits";
 
 type EventHandler = (socket: MemberSocket, sent: unknown) => Promise<object>;
+
+const claimsOf: (token: string) => { exp: number } = createDecoder();
 
 function tokenOf({ handshake }: MemberSocket): string {
   const token: unknown = handshake.auth.token ?? handshake.headers.authorization;
@@ -46,9 +48,10 @@ export class SocketApi {
     endpoint: Endpoint<Input, Data>,
     handle: (input: z.output<Input>, viewer: Viewer) => Promise<z.input<Data>>,
   ): void {
+    const envelope = envelopeFor(endpoint);
     this.served.set(event, async (socket, sent) => {
       const viewer = await this.admit(socket, endpoint.method);
-      return envelope(endpoint, await handle(parseInput(endpoint.input, sent), viewer));
+      return envelope(await handle(parseInput(endpoint.input, sent), viewer));
     });
   }
 
@@ -62,7 +65,7 @@ export class SocketApi {
     const token = tokenOf(socket);
     const close = (): void => void socket.disconnect(true);
     // A socket lasts no longer than its token. The client comes back with the next one.
-    const expiry = setTimeout(close, (decodeJwt(token).exp ?? 0) * 1000 - Date.now());
+    const expiry = setTimeout(close, claimsOf(token).exp * 1000 - Date.now());
     socket.once("disconnect", () => clearTimeout(expiry));
     // The sign-in may have ended after the first check, and before the socket was in its room.
     this.authenticate(token).catch(close);

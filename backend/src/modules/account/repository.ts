@@ -100,7 +100,7 @@ export function findFootprintFeatures(db: Database, memberId: string): AsyncIter
       'type', 'Feature',
       'geometry', json_build_object('type', 'Point', 'coordinates', array[lng, lat]),
       'properties', json_build_object(
-        'name', name, 'countryCode', country_code, 'postId', posts.id, 'caption', caption,
+        'name', name, 'countryCode', places.country_code, 'postId', posts.id, 'caption', caption,
         'visibility', visibility, 'createdAt', posts.created_at
       )
     ) as record from posts join places on places.id = place_id

@@ -1,6 +1,8 @@
+import DataLoader from "dataloader";
 import { and, eq, gt, inArray, isNull, lt, ne, not, sql, type SQL } from "drizzle-orm";
 import type { Viewer } from "@/core/context";
 import { perDatabase, type Database, type Queries } from "@/core/database";
+import { given } from "@/core/placeholders";
 import { members } from "@/modules/members/models";
 import type { MemberRow } from "@/modules/members/repository";
 import { credentials, sessions, signInCodes } from "./models";
@@ -67,17 +69,24 @@ export async function insertSession(db: Queries, row: typeof sessions.$inferInse
   await db.insert(sessions).values(row);
 }
 
-const sessionById = perDatabase((db) =>
-  db
-    .select({ memberId: sessions.memberId })
+/** Calls that arrive together share one query. Nothing is kept, and no call joins a query already sent. */
+const viewers = perDatabase((db) => {
+  const statement = db
+    .select({ memberId: sessions.memberId, sessionId: sessions.id })
     .from(sessions)
-    .where(eq(sessions.id, sql.placeholder("sessionId")))
-    .prepare("session_by_id"),
-);
+    .where(sql`${sessions.id} = any (${given("ids", "uuid[]")})`)
+    .prepare("sessions_by_id");
+  return new DataLoader<string, Viewer | null>(
+    async (ids) => {
+      const rows = await statement.execute({ ids });
+      return ids.map((id) => rows.find(({ sessionId }) => sessionId === id) ?? null);
+    },
+    { cache: false, maxBatchSize: 100, batchScheduleFn: (send) => setImmediate(send) },
+  );
+});
 
-export async function findViewer(db: Database, sessionId: string): Promise<Viewer | null> {
-  const [row] = await sessionById(db).execute({ sessionId });
-  return row ? { memberId: row.memberId, sessionId } : null;
+export function findViewer(db: Database, sessionId: string): Promise<Viewer | null> {
+  return viewers(db).load(sessionId);
 }
 
 /** Starts the sign-in's 90 days again, and gives its id. */

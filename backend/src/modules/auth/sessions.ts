@@ -1,7 +1,5 @@
 import { createHash, randomBytes, randomUUID } from "node:crypto";
-import { JWTExpired } from "jose/errors";
-import { SignJWT } from "jose/jwt/sign";
-import { jwtVerify } from "jose/jwt/verify";
+import { createSigner, createVerifier, TokenError } from "fast-jwt";
 import { Refusal } from "@wayflag/contract/errors";
 import type { Context, Viewer } from "@/core/context";
 import type { Queries } from "@/core/database";
@@ -23,11 +21,10 @@ const hashToken = (token: string): string => createHash("sha256").update(token).
 export const sessionEnded = (): Refusal =>
   new Refusal("session_ended", "You were signed out. Sign in again.");
 
-function issueAccessToken({ SECRET_KEY }: Settings, sessionId: string): Promise<string> {
-  return new SignJWT({ sid: sessionId })
-    .setProtectedHeader({ alg: "HS256" })
-    .setExpirationTime("15m")
-    .sign(Buffer.from(SECRET_KEY));
+function issueAccessToken({ SECRET_KEY }: Settings, sessionId: string): string {
+  return createSigner({ key: SECRET_KEY, algorithm: "HS256", expiresIn: "15m" })({
+    sid: sessionId,
+  });
 }
 
 export async function openSession(
@@ -38,7 +35,7 @@ export async function openSession(
   const id = randomUUID();
   const refreshToken = randomBytes(32).toString("base64url");
   await insertSession(db, { id, memberId, refreshHash: hashToken(refreshToken) });
-  return { refreshToken, accessToken: await issueAccessToken(settings, id) };
+  return { refreshToken, accessToken: issueAccessToken(settings, id) };
 }
 
 /** The refresh token stays the same, so a reply that gets lost signs no one out. */
@@ -62,21 +59,23 @@ export async function closeOtherSessions(
   sockets.closeSessions(await deleteMemberSessions(db, memberId, sessionId));
 }
 
-/** Looks the sign-in up on every call, so that ending it ends access at once. */
-export async function authenticate(
-  { db, settings }: Context,
-  accessToken: string,
-): Promise<Viewer> {
-  const { payload } = await jwtVerify<{ sid: string }>(
-    accessToken,
-    Buffer.from(settings.SECRET_KEY),
-    { algorithms: ["HS256"] },
-  ).catch((error: unknown) => {
-    throw error instanceof JWTExpired
-      ? new Refusal("token_expired", "This access token has expired.")
-      : sessionEnded();
-  });
-  const viewer = await findViewer(db, payload.sid);
-  if (!viewer) throw sessionEnded();
-  return viewer;
+/** The check looks the sign-in up on every call, so that ending it ends access at once. */
+export function tokenCheck({ db, settings }: Context): (accessToken: string) => Promise<Viewer> {
+  const verify = createVerifier({ key: settings.SECRET_KEY, algorithms: ["HS256"] });
+
+  function sessionIdIn(accessToken: string): string {
+    try {
+      return verify(accessToken).sid;
+    } catch (error) {
+      throw error instanceof TokenError && error.code === TokenError.codes.expired
+        ? new Refusal("token_expired", "This access token has expired.")
+        : sessionEnded();
+    }
+  }
+
+  return async (accessToken) => {
+    const viewer = await findViewer(db, sessionIdIn(accessToken));
+    if (!viewer) throw sessionEnded();
+    return viewer;
+  };
 }

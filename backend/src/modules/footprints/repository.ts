@@ -1,72 +1,48 @@
-import { and, eq, sql } from "drizzle-orm";
-import { perDatabase, type Database } from "@/core/database";
+import { sql } from "drizzle-orm";
+import { listQuery, pack } from "@/core/packing";
 import { beforeCursor, type TimeCursor } from "@/core/paging";
-import { places } from "@/modules/places/models";
-import type { ShownPlace } from "@/modules/places/repository";
+import { given } from "@/core/placeholders";
 import { posts } from "@/modules/posts/models";
+import { isOnPageAt } from "@/modules/posts/newest-posts";
 import { postQuery } from "@/modules/posts/repository";
 import { postIsPublic, postVisibleTo } from "@/modules/posts/visibility";
 
-export interface FlagRow extends Pick<
-  ShownPlace,
-  "name" | "lat" | "lng" | "countryCode" | "townId"
-> {
+interface FlagRow {
   placeId: string;
   posts: number;
   privatePosts: number;
-  /** One of the posts there. */
-  postId: string;
-  /** When the newest of them was published, in seconds. */
-  latest: number;
+  postId: string | null;
 }
 
-const isFootprint = sql`${posts.authorId} = ${sql.placeholder("authorId")} and ${posts.status} = 'published'`;
+const MOST_POST_IDS = 300;
 
-const flagRows = perDatabase((db) => {
-  const tally = db
-    .select({
-      placeId: posts.placeId,
-      posts: sql<number>`count(*)::int`.as("post_count"),
-      privatePosts: sql<number>`count(*) filter (where not ${postIsPublic})::int`.as(
-        "private_count",
-      ),
-      postId: sql<string>`(array_agg(${posts.id}))[1]`.as("post_id"),
-      latest: sql<number>`date_part('epoch', max(${posts.createdAt}))`.as("latest"),
-    })
-    .from(posts)
-    .where(and(isFootprint, postVisibleTo(sql.placeholder("viewerId"))))
-    .groupBy(posts.placeId)
-    .as("tally");
-  return db
-    .select({
-      placeId: places.id,
-      name: places.name,
-      lat: places.lat,
-      lng: places.lng,
-      countryCode: places.countryCode,
-      townId: places.townId,
-      posts: tally.posts,
-      privatePosts: tally.privatePosts,
-      postId: tally.postId,
-      latest: tally.latest,
-    })
-    .from(tally)
-    .innerJoin(places, eq(places.id, tally.placeId))
-    .orderBy(places.id)
-    .prepare("flags");
-});
+const authorId = given("authorId", "uuid");
+const isFootprint = sql`${posts.authorId} = ${authorId} and ${posts.status} = 'published'`;
+
+const tally = sql`(
+  select place_id, count(*) as posts, count(*) filter (where not ${postIsPublic}) as private_posts,
+    case when count(*) = 1 then (array_agg(id))[1] end as only_post,
+    row_number() over (order by case when count(*) = 1 then max(created_at) end desc nulls last) as recency
+  from ${posts}
+  where ${isFootprint} and place_id is not null and ${postVisibleTo(sql.placeholder("viewerId"), authorId)}
+  group by place_id
+) tally`;
 
 /** In the order of their ids, which keeps neighbours together and so compresses best. */
-export function findFlags(
-  db: Database,
-  values: { authorId: string; viewerId: string },
-): Promise<FlagRow[]> {
-  return flagRows(db).execute(values);
-}
+export const findFlags = listQuery<{ authorId: string; viewerId: string }, FlagRow>(
+  "flags",
+  pack({
+    placeId: sql<string>`place_id`,
+    posts: sql<number>`posts`,
+    privatePosts: sql<number>`private_posts`,
+    postId: sql<string | null>`case when recency <= ${MOST_POST_IDS} then only_post end`,
+  }).allFrom(sql`${tally} order by place_id`),
+);
 
 export const findPageAtFlags = postQuery<TimeCursor & { authorId: string; placeIds: string[] }>(
   "page_at_flags",
-  isFootprint,
-  sql`${posts.placeId} = any(${sql.placeholder("placeIds")}::text[])`,
-  beforeCursor(posts),
+  isOnPageAt({
+    placeIds: given("placeIds", "text[]"),
+    where: sql`${isFootprint} and ${beforeCursor(posts)}`,
+  }),
 );

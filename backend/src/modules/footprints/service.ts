@@ -1,36 +1,49 @@
 import { countryName } from "@wayflag/contract/countries";
 import {
   countFootprints,
+  countriesOf,
+  type Flag,
   type FootprintCounts,
   type Footprints,
 } from "@wayflag/contract/footprints";
-import { roundPosition } from "@wayflag/contract/geo";
 import type { Post } from "@wayflag/contract/posts";
 import type { Caller, Context, Viewer } from "@/core/context";
+import type { Database } from "@/core/database";
 import { timeCursor, type Page } from "@/core/paging";
+import { placesWithIds } from "@/modules/places/remembered";
 import { postPage } from "@/modules/posts/views";
 import { findFlags, findPageAtFlags } from "./repository";
 
-const MOST_POST_IDS = 300;
+async function flagsOf(db: Database, authorId: string, viewerId: string): Promise<Flag[]> {
+  const rows = await findFlags(db, { authorId, viewerId });
+  const places = await placesWithIds(
+    db,
+    rows.map(({ placeId }) => placeId),
+  );
+  return rows.map(({ placeId, posts, privatePosts, postId }, index) => {
+    const place = places[index];
+    if (!place) throw new Error("A post's place is missing");
+    const { name, lat, lng, countryCode, town } = place;
+    return {
+      placeId,
+      name,
+      lat,
+      lng,
+      countryCode,
+      townId: town?.id,
+      posts,
+      privatePosts,
+      postId: postId ?? undefined,
+    };
+  });
+}
 
 export async function readFootprints({ db }: Context, { memberId }: Viewer): Promise<Footprints> {
-  const rows = await findFlags(db, { authorId: memberId, viewerId: memberId });
-  const withPostId = new Set(
-    rows
-      .filter(({ posts }) => posts === 1)
-      .sort((a, b) => b.latest - a.latest)
-      .slice(0, MOST_POST_IDS),
-  );
-  const countryCodes = new Set(rows.flatMap(({ countryCode }) => countryCode ?? []));
+  const flags = await flagsOf(db, memberId, memberId);
   return {
-    ...countFootprints(rows),
-    flags: rows.map((row) => ({
-      ...row,
-      ...roundPosition(row, 3),
-      townId: row.townId ?? undefined,
-      postId: withPostId.has(row) ? row.postId : undefined,
-    })),
-    countryNames: Object.fromEntries([...countryCodes].map((code) => [code, countryName(code)])),
+    ...countFootprints(flags),
+    flags,
+    countryNames: Object.fromEntries(countriesOf(flags).map((code) => [code, countryName(code)])),
   };
 }
 
@@ -40,7 +53,7 @@ export async function readMemberCounts(
   authorId: string,
   { memberId }: Viewer,
 ): Promise<FootprintCounts> {
-  return countFootprints(await findFlags(db, { authorId, viewerId: memberId }));
+  return countFootprints(await flagsOf(db, authorId, memberId));
 }
 
 export async function readPostsAtFlags(
@@ -52,7 +65,7 @@ export async function readPostsAtFlags(
   const rows = await findPageAtFlags(context.db, {
     authorId: memberId,
     viewerId: memberId,
-    placeIds,
+    placeIds: [...new Set(placeIds)],
     ...timeCursor(cursor),
   });
   return postPage(context, rows, caller);

@@ -1,5 +1,6 @@
-import { and, eq, gt, inArray, lte, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { and, eq, gt, inArray, lte, sql, type SQLWrapper } from "drizzle-orm";
 import type { Queries } from "@/core/database";
+import { pack, type Packed } from "@/core/packing";
 import { mediaItems, uploads } from "./models";
 
 export type UploadRow = typeof uploads.$inferSelect;
@@ -98,24 +99,20 @@ export interface ShownItem extends Pick<
 }
 
 /** One row of `media_items` as the viewer may know it. */
-export function shownItem(viewerId: SQLWrapper | string | null): SQL<ShownItem> {
-  return sql`json_build_object(
-    'id', media_items.id, 'type', media_items.type, 'width', media_items.width, 'height', media_items.height,
-    'thumbhash', media_items.thumbhash, 'durationMs', media_items.duration_ms,
-    'capture', case when media_items.owner_id = ${viewerId}::uuid then json_build_object(
-      'takenAtMs', extract(epoch from media_items.taken_at) * 1000,
-      'utcOffsetMinutes', media_items.utc_offset_minutes,
-      'lat', media_items.lat, 'lng', media_items.lng
-    ) end
-  )`;
+export function shownItem(viewerId: SQLWrapper | string | null): Packed<ShownItem> {
+  const { id, type, width, height, thumbhash, durationMs, utcOffsetMinutes, lat, lng } = mediaItems;
+  const takenAtMs = sql<number>`extract(epoch from ${mediaItems.takenAt}) * 1000`;
+  const capture = pack({ takenAtMs, utcOffsetMinutes, lat, lng }).nullUnless(
+    sql`${mediaItems.ownerId} = ${viewerId}::uuid`,
+  );
+  return pack({ id, type, width, height, thumbhash, durationMs, capture });
 }
 
 export function shownItemsOf(
   holderId: SQLWrapper,
   viewerId: SQLWrapper | string | null,
-): SQL<ShownItem[]> {
-  return sql`(
-    select coalesce(json_agg(${shownItem(viewerId)} order by media_items.position), '[]')
-    from media_items where media_items.holder_id = ${holderId}
-  )`;
+): Packed<ShownItem[]> {
+  return shownItem(viewerId).allFrom(
+    sql`${mediaItems} where ${mediaItems.holderId} = ${holderId} order by ${mediaItems.position}`,
+  );
 }

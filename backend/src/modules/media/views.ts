@@ -3,23 +3,23 @@ import { nearestRatio, type MediaItem, type Rendition } from "@wayflag/contract/
 import type { ShownItem } from "./repository";
 
 /** `holderUrl` is the address of whatever serves the item; `pass` opens private files. */
-export function itemView(
-  { capture, ...item }: ShownItem,
-  holderUrl: string,
-  pass?: string,
-): MediaItem {
-  const urlOf = (name: Rendition): string =>
-    `${holderUrl}/media/${item.id}/${name}${pass ? `?pass=${pass}` : ""}`;
+export function itemView(item: ShownItem, holderUrl: string, pass?: string): MediaItem {
+  const { id, type, thumbhash, width, height, durationMs, capture } = item;
+  const [folder, query] = [`${holderUrl}/media/${id}/`, pass ? `?pass=${pass}` : ""];
+  const urlOf = (name: Rendition): string => folder + name + query;
   return {
-    ...item,
-    url: urlOf(item.type === "photo" ? "full.jpg" : "video.mp4"),
+    id,
+    type,
+    url: urlOf(type === "photo" ? "full.jpg" : "video.mp4"),
     previewUrl: urlOf("preview.webp"),
     thumbnailUrl: urlOf("thumbnail.webp"),
+    thumbhash,
+    width,
+    height,
     ratio: nearestRatio(item),
-    ...(capture && {
-      takenAt: formatCaptureTime(capture.takenAtMs, capture.utcOffsetMinutes),
-      lat: capture.lat,
-      lng: capture.lng,
-    }),
+    durationMs,
+    takenAt: capture ? formatCaptureTime(capture.takenAtMs, capture.utcOffsetMinutes) : undefined,
+    lat: capture?.lat,
+    lng: capture?.lng,
   };
 }

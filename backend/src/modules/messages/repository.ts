@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, gt, max, sql } from "drizzle-orm";
 import { perDatabase, type Database, type Queries } from "@/core/database";
-import { beforeCursor, newestPage, type TimeCursor } from "@/core/paging";
+import { beforeCursor, newestPage, UNSEEN_LIMIT, type TimeCursor } from "@/core/paging";
 import { members } from "@/modules/members/models";
 import { bylineColumns, type BylineRow } from "@/modules/members/repository";
 import { memberVisibleTo } from "@/modules/members/visibility";
@@ -136,7 +136,7 @@ const messagePage = perDatabase((db) => {
     .select()
     .from(messages)
     .where(and(eq(messages.conversationId, sql.placeholder("id")), beforeCursor(order)))
-    .orderBy(newestPage(order))
+    .orderBy(newestPage(order, UNSEEN_LIMIT))
     .prepare("message_page");
 });
 
@@ -162,7 +162,7 @@ const conversationPage = perDatabase((db) => {
     .innerJoin(members, eq(members.id, participants.peerId))
     .innerJoin(messages, eq(messages.id, latestId))
     .where(and(viewersSide, beforeCursor(order)))
-    .orderBy(newestPage(order))
+    .orderBy(newestPage(order, UNSEEN_LIMIT))
     .prepare("conversation_page");
 });
 

@@ -34,10 +34,9 @@ export function findReportPage(
     .select({
       ...getTableColumns(reports),
       author: bylineColumns,
-      media: sql<ShownItem[]>`(
-        select coalesce(json_agg(${shownItem(null)} order by array_position(reports.media_ids, media_items.id)), '[]')
-        from media_items where ${isReportedItem}
-      )`,
+      media: shownItem(null).allFrom(sql`
+        media_items where ${isReportedItem}
+        order by array_position(reports.media_ids, media_items.id)`).column,
     })
     .from(reports)
     .innerJoin(members, eq(members.id, reports.authorId))

@@ -1,14 +1,19 @@
-import { integer, pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
+import { index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { prefixText } from "@/core/columns";
 
-// Triggers on `posts` keep both tables (`tally_posts` in the migrations), so that no way of
-// changing a post, cascades included, can leave a count behind.
+// Triggers keep both tables (`tally_posts` and `tally_suspension` in the migrations), so that no
+// way of changing a post, cascades included, can leave a count behind.
 
-/** How many public posts each place has. */
-export const placeTallies = pgTable("place_tallies", {
-  placeId: prefixText().primaryKey(),
-  publicPosts: integer().notNull(),
-});
+/** How many public posts each place has, leaving out those of suspended members. */
+export const placeTallies = pgTable(
+  "place_tallies",
+  {
+    placeId: prefixText().primaryKey(),
+    countryCode: text(),
+    publicPosts: integer().notNull(),
+  },
+  (table) => [index("place_tallies_by_country").on(table.countryCode)],
+);
 
 /** Each author's share, from which a count is corrected for one viewer. */
 export const authorTallies = pgTable(

@@ -1,8 +1,9 @@
 import { sql, type SQL } from "drizzle-orm";
-import { membersHiddenFrom } from "@/modules/members/visibility";
+import { given } from "@/core/placeholders";
+import { blockedEitherWay, isSuspended } from "@/modules/members/visibility";
 import { places } from "@/modules/places/models";
-import { given, type ShownPlace } from "@/modules/places/repository";
-import { authorTallies, placeTallies } from "./models";
+import type { ShownPlace } from "@/modules/places/repository";
+import { authorTallies } from "./models";
 
 /** Values for the placeholders of `isPartOfWhole`. */
 export type Whole = Record<"wholeId" | "wholeCountry", string | null>;
@@ -14,28 +15,34 @@ export function wholeOf(place: ShownPlace | undefined): Whole {
   };
 }
 
+export const isWholeOrItsSight: SQL = sql`(
+  ${places.id} = ${given("wholeId", "text")} or ${places.townId} = ${given("wholeId", "text")}
+)`;
+
 /** True for a place itself, for a town's sights, and for everything in a country. */
 export const isPartOfWhole: SQL = sql`(
-  ${places.id} = ${given("wholeId", "text")}
-  or ${places.townId} = ${given("wholeId", "text")}
-  or ${places.countryCode} = ${given("wholeCountry", "text")}
+  ${isWholeOrItsSight} or ${places.countryCode} = ${given("wholeCountry", "text")}
 )`;
 
 const viewerId = given("viewerId", "uuid");
 
 /**
- * Rows of `place_id` and `posts`: how many posts the viewer may see at the places of the relation
- * `scope`. It agrees with `postVisibleTo` without reading a post.
+ * For a `with` clause: by how much the viewer's count differs from the tally, at each of the places
+ * that `placeIds` selects. Their own hidden posts add to it, and those behind a block come off it.
  */
-export const visiblePostCounts: SQL = sql`(
-  select place_id, sum(posts)::int as posts from (
-    select place_id, public_posts as posts from ${placeTallies}
-    where place_id = any (array(select id from scope))
-    union all
-    select place_id, case when author_id = ${viewerId} then other_posts else -public_posts end
-    from ${authorTallies}
-    where author_id = any (array(${membersHiddenFrom(viewerId)}) || ${viewerId})
-      and (place_id in (select id from scope)) is true
-  ) shares
-  group by place_id
-)`;
+export function corrections(placeIds: SQL): SQL {
+  return sql`corrections as materialized (
+    select jsonb_object_agg(place_id, posts) as by_place from (
+      select place_id, sum(case when author_id = ${viewerId} then other_posts else -public_posts end) as posts
+      from ${authorTallies}
+      where author_id = any (array(
+          select id from (${blockedEitherWay(viewerId)}) blocked (id) where not ${isSuspended(sql`blocked.id`)}
+        ) || ${viewerId})
+        and case when author_id = ${viewerId} then other_posts > 0 else place_id in (${placeIds}) end
+      group by place_id
+    ) shares
+  )`;
+}
+
+/** Of a row of `place_tallies`, the posts that the viewer may see. It agrees with `postVisibleTo` without reading one. */
+export const visibleTally: SQL = sql`(public_posts + coalesce(((select by_place from corrections) -> place_id)::int, 0))`;

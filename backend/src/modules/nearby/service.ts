@@ -61,20 +61,20 @@ export async function readNearby(
   return pageOf(inOrder, ({ post, place }) => [
     place.distanceKm,
     place.id,
-    post.createdAt.toISOString(),
+    post.createdAt,
     post.id,
   ]).with((shown) => ({
     here: here && here.kind !== "unnamed" ? placeView(here) : null,
     places: around
       .filter(({ isListed }) => isListed)
-      .map((place) => ({
-        ...placeView(place),
-        postCount: place.postCount,
-        distanceKm: toMetre(place.distanceKm),
-      })),
-    posts: shown.map(({ post, place }) => ({
-      ...postView(context, post, caller),
-      distanceKm: toMetre(place.distanceKm),
-    })),
+      .map((place) =>
+        Object.assign(placeView(place), {
+          postCount: place.postCount,
+          distanceKm: toMetre(place.distanceKm),
+        }),
+      ),
+    posts: shown.map(({ post, place }) =>
+      Object.assign(postView(context, post, caller), { distanceKm: toMetre(place.distanceKm) }),
+    ),
   }));
 }

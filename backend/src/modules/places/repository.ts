@@ -1,6 +1,8 @@
 import { eq, sql, type SQL } from "drizzle-orm";
 import { EARTH_RADIUS_KM, type Position } from "@wayflag/contract/geo";
 import { perDatabase, type Queries } from "@/core/database";
+import { listQuery, pack } from "@/core/packing";
+import { given } from "@/core/placeholders";
 import { places } from "./models";
 
 type PlaceRow = typeof places.$inferSelect;
@@ -21,11 +23,6 @@ export type ShownPlace = Pick<PlaceRow, keyof typeof placeColumns>;
 
 const sizedColumns = { ...placeColumns, population: places.population, radiusKm: places.radiusKm };
 export type SizedPlace = Pick<PlaceRow, keyof typeof sizedColumns>;
-
-/** A placeholder whose value the planner can't see. Seeing it, PostgreSQL plans every call anew. */
-export function given(name: string, type: string): SQL {
-  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)}`;
-}
 
 // Rounded, since PostgreSQL raises an error where the square of a tiny angle underflows.
 const [givenLat, givenLng] = ["lat", "lng"].map(
@@ -52,6 +49,11 @@ export async function findPlace(db: Queries, id: string): Promise<SizedPlace | u
   return row;
 }
 
+export const findPlaces = listQuery<{ ids: string[] }, ShownPlace>(
+  "places_by_id",
+  pack(placeColumns).allFrom(sql`${places} where ${places.id} = any (${given("ids", "text[]")})`),
+);
+
 export async function insertPlace(db: Queries, place: typeof places.$inferInsert): Promise<void> {
   await db.insert(places).values(place).onConflictDoNothing();
 }
@@ -59,15 +61,12 @@ export async function insertPlace(db: Queries, place: typeof places.$inferInsert
 const reaches = (lng: string): SQL =>
   sql`${places.reach} @> box(point(${given(lng, "float8")}, ${given("lat", "float8")}))`;
 
-const placesReaching = perDatabase((db: Queries) =>
-  db
-    .select(sizedColumns)
-    .from(places)
-    .where(sql`${reaches("lng")} or ${reaches("wrappedLng")}`)
-    .prepare("places_reaching"),
+const placesReaching = listQuery<Position & { wrappedLng: number }, SizedPlace>(
+  "places_reaching",
+  pack(sizedColumns).allFrom(sql`${places} where ${reaches("lng")} or ${reaches("wrappedLng")}`),
 );
 
 /** The places that might name a position. Bounds that cross 180° hold it one turn further on. */
 export function findReaching(db: Queries, { lat, lng }: Position): Promise<SizedPlace[]> {
-  return placesReaching(db).execute({ lat, lng, wrappedLng: lng < 0 ? lng + 360 : lng - 360 });
+  return placesReaching(db, { lat, lng, wrappedLng: lng < 0 ? lng + 360 : lng - 360 });
 }

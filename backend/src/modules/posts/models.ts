@@ -12,6 +12,8 @@ export const posts = pgTable(
     authorId: memberReference(),
     caption: text().notNull(),
     placeId: prefixText().references(() => places.id),
+    /** The place's, copied by a trigger so that a country's posts have an index. */
+    countryCode: text(),
     visibility: text().$type<Visibility>().notNull(),
     status: text().$type<PostStatus>().notNull(),
     /** Why a video couldn't be made: the post's own, or one that its last edit added. */
@@ -31,6 +33,11 @@ export const posts = pgTable(
       .where(sql`${table.visibility} = 'public' and ${table.status} = 'published'`),
     index("posts_by_author").on(table.authorId, table.createdAt, table.id),
     index("posts_by_place").on(table.placeId, table.createdAt, table.id),
+    index("posts_by_country").on(table.countryCode, table.createdAt, table.id),
+    // It holds all that a member's flags are made from.
+    index("posts_by_flag")
+      .on(table.authorId, table.placeId, table.createdAt, table.id, table.visibility, table.status)
+      .where(sql`${table.status} = 'published'`),
   ],
 );
 

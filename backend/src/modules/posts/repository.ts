@@ -1,6 +1,7 @@
-import { and, eq, sql, type SQL } from "drizzle-orm";
+import { and, eq, isNotNull, sql, type SQL } from "drizzle-orm";
 import { perDatabase, type Database, type Queries } from "@/core/database";
-import { beforeCursor, newestPage, type TimeCursor } from "@/core/paging";
+import { beforeCursor, newestPage, UNSEEN_LIMIT, type TimeCursor } from "@/core/paging";
+import { isoTime, listQuery, pack, type Packed } from "@/core/packing";
 import { mediaItems } from "@/modules/media/models";
 import { shownItemsOf, type ItemRow, type ShownItem } from "@/modules/media/repository";
 import { members } from "@/modules/members/models";
@@ -22,11 +23,11 @@ const postColumns = {
   likeCount: posts.likeCount,
   commentCount: posts.commentCount,
   version: posts.version,
-  createdAt: posts.createdAt,
-  editedAt: posts.editedAt,
 };
 
 export interface ShownPost extends Pick<PostRow, keyof typeof postColumns> {
+  createdAt: string;
+  editedAt: string | null;
   author: BylineRow;
   place: ShownPlace | null;
   media: ShownItem[];
@@ -40,38 +41,45 @@ type PostQuery<Values> = (
 
 const viewerId = sql.placeholder("viewerId");
 
+const shownPost: Packed<ShownPost> = pack({
+  ...postColumns,
+  createdAt: isoTime(posts.createdAt),
+  editedAt: isoTime(posts.editedAt),
+  author: pack(bylineColumns).from(sql`${members} where ${members.id} = ${posts.authorId}`),
+  place: pack(placeColumns)
+    .from(sql`${places} where ${places.id} = ${posts.placeId}`)
+    .nullUnless(isNotNull(posts.placeId)),
+  media: shownItemsOf(posts.id, viewerId),
+  // For `exists`, PostgreSQL would read every like that the viewer has ever given.
+  liked: sql<boolean>`${posts.likeCount} > 0 and (
+    select true from ${likes} where ${likes.postId} = ${posts.id} and ${likes.memberId} = ${viewerId}::uuid
+  ) is true`,
+});
+
 /** Prepares a read of whole posts, newest first, that holds only those the viewer may see. */
 export function postQuery<Values extends object>(
   name: string,
-  ...conditions: SQL[]
+  condition: SQL | undefined,
+  limit?: SQL,
 ): PostQuery<Values> {
-  const statement = perDatabase((db) =>
-    db
-      .select({
-        ...postColumns,
-        author: bylineColumns,
-        place: placeColumns,
-        media: shownItemsOf(posts.id, viewerId),
-        liked: sql<boolean>`exists (select from ${likes} where ${likes.postId} = ${posts.id} and ${likes.memberId} = ${viewerId}::uuid)`,
-      })
-      .from(posts)
-      .innerJoin(members, eq(members.id, posts.authorId))
-      .leftJoin(places, eq(places.id, posts.placeId))
-      .where(and(postVisibleTo(viewerId), ...conditions))
-      .orderBy(newestPage(posts))
-      .prepare(name),
+  const where = and(postVisibleTo(viewerId), condition);
+  return listQuery(
+    name,
+    shownPost.allFrom(sql`${posts} where ${where} order by ${newestPage(posts, limit)}`),
   );
-  return (db, values) => statement(db).execute(values);
 }
 
 export const findPost = postQuery<{ id: string }>("post", eq(posts.id, sql.placeholder("id")));
 
-export const findFeedPage = postQuery<TimeCursor>("feed_page", postIsPublic, beforeCursor(posts));
+export const findFeedPage = postQuery<TimeCursor>(
+  "feed_page",
+  and(postIsPublic, beforeCursor(posts)),
+);
 
 export const findAuthorPage = postQuery<TimeCursor & { authorId: string }>(
   "author_page",
-  eq(posts.authorId, sql.placeholder("authorId")),
-  beforeCursor(posts),
+  and(eq(posts.authorId, sql.placeholder("authorId")), beforeCursor(posts)),
+  UNSEEN_LIMIT,
 );
 
 const visibleItem = perDatabase((db) =>

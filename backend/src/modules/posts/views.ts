@@ -1,7 +1,7 @@
 import { API_BASE } from "@wayflag/contract/endpoint";
 import type { Post } from "@wayflag/contract/posts";
 import type { Context, Reader } from "@/core/context";
-import { timePageOf, type Page } from "@/core/paging";
+import { pageOf, type Page } from "@/core/paging";
 import { issueFilePass } from "@/modules/auth/file-passes";
 import { itemView } from "@/modules/media/views";
 import { bylineView } from "@/modules/members/views";
@@ -12,6 +12,7 @@ export function postView(context: Context, row: ShownPost, { viewer, origin }: R
   const isPublic = row.visibility === "public" && row.status === "published";
   const pass = viewer && !isPublic ? issueFilePass(context, viewer, row.id) : undefined;
   const isOwn = row.author.id === viewer?.memberId;
+  const url = `${origin}${API_BASE}/posts/${row.id}`;
   return {
     ...row,
     // Only the author learns of an edit that waits for its video, or whose video failed.
@@ -19,12 +20,12 @@ export function postView(context: Context, row: ShownPost, { viewer, origin }: R
     failureReason: isOwn ? row.failureReason : null,
     author: bylineView(row.author, origin),
     place: row.place && placeView(row.place),
-    media: row.media.map((item) => itemView(item, `${origin}${API_BASE}/posts/${row.id}`, pass)),
-    createdAt: row.createdAt.toISOString(),
-    editedAt: row.editedAt?.toISOString() ?? null,
+    media: row.media.map((item) => itemView(item, url, pass)),
   };
 }
 
 export function postPage(context: Context, rows: ShownPost[], reader: Reader): Page<Post[]> {
-  return timePageOf(rows).with((shown) => shown.map((row) => postView(context, row, reader)));
+  return pageOf(rows, ({ createdAt, id }) => [Date.parse(createdAt), id]).with((shown) =>
+    shown.map((row) => postView(context, row, reader)),
+  );
 }

@@ -20,7 +20,7 @@ export interface ShownTravelogue extends TravelogueRow {
 }
 
 const photoBlocks = sql`
-  from travelogue_blocks block join media_items on media_items.id = block.media_id
+  travelogue_blocks block join media_items on media_items.id = block.media_id
   where block.travelogue_id = ${travelogues.id}`;
 
 /** Cover and dates are worked out on each read, since deleting a post can change them. */
@@ -33,12 +33,12 @@ function travelogueQuery<Values extends Record<string, unknown>>(
       .select({
         ...getTableColumns(travelogues),
         author: bylineColumns,
-        cover: sql<ShownItem | null>`(select ${shownItem(null)} ${photoBlocks} order by block.position limit 1)`,
+        cover: shownItem(null).from(sql`${photoBlocks} order by block.position limit 1`).column,
         span: sql<Span>`(
           select json_build_object(
             'startDate', min(${localDayTaken}), 'endDate', max(${localDayTaken}),
             'placeCount', count(distinct block.place_id)
-          ) ${photoBlocks}
+          ) from ${photoBlocks}
         )`,
       })
       .from(travelogues)

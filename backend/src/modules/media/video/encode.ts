@@ -7,7 +7,7 @@ import { flags, THREADS, untrustedInput, type Options, type VideoTools } from ".
 
 const SAMPLE_RATE = 48_000;
 
-const H264: Options = {
+export const H264: Options = {
   "c:v": "libx264",
   preset: "veryfast",
   crf: 23,

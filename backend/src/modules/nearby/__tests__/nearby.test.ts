@@ -68,11 +68,55 @@ it("counts only what the viewer may see, through edits, blocks, suspension and d
   expect(await counts(cleo, ana, ben)).toEqual([3, 2, 2]);
   await cleo.put(`/users/${ben.id}/block`);
   expect(await counts(cleo, ana, ben)).toEqual([3, 2, 0]);
-  await server.sql("update members set suspended_at = now() where id = $1", cleo.id);
-  expect(await counts(ana, ben)).toEqual([0, 0]);
+  for (const [since, forAna] of [
+    ["now()", 0],
+    ["now()", 0],
+    ["null", 2],
+    ["now()", 0],
+  ]) {
+    await server.sql(`update members set suspended_at = ${since} where id = $1`, cleo.id);
+    expect(await counts(ana, ben)).toEqual([forAna, 0]);
+  }
+  await ana.publish({ placeId: TOWNS.oslo });
   await server.sql("delete from members where id = $1", cleo.id);
-  expect(await counts(ana, ben)).toEqual([0, 0]);
-  expect(await server.sql("select * from author_tallies")).toEqual([]);
+  expect(await counts(ana, ben)).toEqual([1, 1]);
+  expect(await server.sql("select author_id from author_tallies")).toEqual([{ author_id: ana.id }]);
+});
+
+it("keeps a count exact when posts arrive just as their author is suspended and restored", async () => {
+  const dora = await server.signUp();
+  const addPost = () =>
+    server.sql(
+      `insert into posts (id, author_id, caption, place_id, visibility, status)
+       values (gen_random_uuid(), $1, '', $2, 'public', 'published')`,
+      dora.id,
+      TOWNS.oslo,
+    );
+  const flip = () =>
+    server.sql(
+      "update members set suspended_at = case when suspended_at is null then now() end where id = $1",
+      dora.id,
+    );
+  await Promise.all(Array.from({ length: 60 }, () => [addPost(), flip()]).flat());
+  expect(await countAt(ben, TOWNS.oslo)).toBe(60);
+});
+
+it("moves a post to another country's page when its place changes, or its place's country does", async () => {
+  const { id } = await ana.publish({ placeId: TOWNS.oslo });
+  const inPortugal = async () => [
+    idsOf(await ben.getAll("/places/country:PT/posts")),
+    await countAt(ben, "country:PT"),
+  ];
+  const movePorto = (code) =>
+    server.sql("update places set country_code = $1 where id = $2", code, TOWNS.porto);
+
+  expect(await inPortugal()).toEqual([[], 0]);
+  await ana.patch(`/posts/${id}`, { placeId: TOWNS.porto });
+  expect(await inPortugal()).toEqual([[id], 1]);
+  await movePorto("ES");
+  expect(await inPortugal()).toEqual([[], 0]);
+  await movePorto("PT");
+  expect(await inPortugal()).toEqual([[id], 1]);
 });
 
 it("answers alike about an unnamed place whether or not someone has a private post there", async () => {

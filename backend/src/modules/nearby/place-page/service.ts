@@ -9,7 +9,7 @@ import { placeWithId } from "@/modules/places/service";
 import { placeView } from "@/modules/places/views";
 import { postPage } from "@/modules/posts/views";
 import { wholeOf } from "../scope";
-import { findLeadingParts, findPlacePage } from "./repository";
+import { findCountryPage, findLeadingParts, findPlacePage } from "./repository";
 
 export async function requirePlace(db: Queries, id: string): Promise<SizedPlace> {
   const place = await placeWithId(db, id);
@@ -34,8 +34,10 @@ export async function readPlacePosts(
   { id, cursor }: { id: string; cursor?: string },
   caller: Caller,
 ): Promise<Page<Post[]>> {
-  const rows = await findPlacePage(context.db, {
-    ...wholeOf(await requirePlace(context.db, id)),
+  const whole = wholeOf(await requirePlace(context.db, id));
+  const findPage = whole.wholeCountry ? findCountryPage : findPlacePage;
+  const rows = await findPage(context.db, {
+    ...whole,
     ...timeCursor(cursor),
     viewerId: caller.viewer.memberId,
   });

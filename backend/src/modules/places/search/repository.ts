@@ -1,7 +1,8 @@
 import { sql, type SQL } from "drizzle-orm";
 import { perDatabase, type Database } from "@/core/database";
+import { given } from "@/core/placeholders";
 import { places } from "../models";
-import { given, kmFromGivenPosition, placeColumns, type ShownPlace } from "../repository";
+import { kmFromGivenPosition, placeColumns, type ShownPlace } from "../repository";
 import { TOP_TIER } from "./indexing";
 
 export const MOST_RESULTS = 10;

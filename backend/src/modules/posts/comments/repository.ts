@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import { perDatabase, type Database, type Queries } from "@/core/database";
-import { beforeCursor, newestPage, type TimeCursor } from "@/core/paging";
+import { beforeCursor, newestPage, UNSEEN_LIMIT, type TimeCursor } from "@/core/paging";
 import { members } from "@/modules/members/models";
 import { bylineColumns, type BylineRow } from "@/modules/members/repository";
 import { memberVisibleTo } from "@/modules/members/visibility";
@@ -31,7 +31,7 @@ function commentQuery<Values extends object>(
           condition,
         ),
       )
-      .orderBy(newestPage(comments))
+      .orderBy(newestPage(comments, UNSEEN_LIMIT))
       .prepare(name),
   );
   return (db, values) => statement(db).execute(values);

@@ -1,7 +1,8 @@
-import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, sql, type SQL } from "drizzle-orm";
 import type { Visibility } from "@wayflag/contract/posts";
 import type { PhotoUse } from "@wayflag/contract/travelogues";
 import { perDatabase, type Database, type Queries } from "@/core/database";
+import { pack } from "@/core/packing";
 import { mediaItems } from "@/modules/media/models";
 import { shownItem, type ItemRow, type ShownItem } from "@/modules/media/repository";
 import { places } from "@/modules/places/models";
@@ -22,15 +23,16 @@ export interface ShownBlock extends Pick<ItemRow, "lat" | "lng"> {
   postVisibility: Visibility | null;
 }
 
-export const localDayTaken = sql`(media_items.taken_at at time zone 'UTC' + make_interval(mins => media_items.utc_offset_minutes))::date`;
+export const localDayTaken = sql<string>`(media_items.taken_at at time zone 'UTC' + make_interval(mins => media_items.utc_offset_minutes))::date`;
 
 const blocksInOrder = perDatabase((db) =>
   db
     .select({
       text: travelogueBlocks.text,
-      photo: sql<ShownBlock["photo"]>`case when ${mediaItems.id} is not null then
-        json_build_object('item', ${shownItem(sql.placeholder("viewerId"))}, 'day', ${localDayTaken}) end`,
-      place: placeColumns,
+      photo: pack({ item: shownItem(sql.placeholder("viewerId")), day: localDayTaken }).nullUnless(
+        isNotNull(mediaItems.id),
+      ).column,
+      place: pack(placeColumns).nullUnless(isNotNull(places.id)).column,
       postVisibility: posts.visibility,
       lat: mediaItems.lat,
       lng: mediaItems.lng,

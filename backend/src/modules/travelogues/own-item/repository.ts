@@ -10,7 +10,7 @@ export async function findOwnItem(
   ownerId: string,
 ): Promise<{ item: ShownItem; holderId: string; postId: string | null } | undefined> {
   const [row] = await db
-    .select({ item: shownItem(ownerId), holderId: mediaItems.holderId, postId: posts.id })
+    .select({ item: shownItem(ownerId).column, holderId: mediaItems.holderId, postId: posts.id })
     .from(mediaItems)
     .leftJoin(posts, eq(posts.id, mediaItems.holderId))
     .where(and(eq(mediaItems.id, id), eq(mediaItems.ownerId, ownerId)));

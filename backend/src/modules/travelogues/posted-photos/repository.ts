@@ -1,5 +1,6 @@
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, isNotNull } from "drizzle-orm";
 import type { Database } from "@/core/database";
+import { pack } from "@/core/packing";
 import { beforeCursor, type TimeCursor } from "@/core/paging";
 import { mediaItems } from "@/modules/media/models";
 import { shownItem, type ShownItem } from "@/modules/media/repository";
@@ -24,9 +25,9 @@ export function findPostedPhotos(
   return db
     .select({
       post: { id: posts.id, visibility: posts.visibility },
-      item: shownItem(ownerId),
+      item: shownItem(ownerId).column,
       takenAt: mediaItems.takenAt,
-      place: placeColumns,
+      place: pack(placeColumns).nullUnless(isNotNull(places.id)).column,
     })
     .from(mediaItems)
     .innerJoin(posts, eq(posts.id, mediaItems.holderId))
