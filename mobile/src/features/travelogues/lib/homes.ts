@@ -1,8 +1,8 @@
-import { distanceKm, type Position } from "@wayflag/contract/geo";
+import type { Position } from "@wayflag/contract/geo";
+import { AreaGrid, holds, type Area } from "./area-grid";
 
 export const DAY_MS = 86_400_000;
 
-const AREA_RADIUS_KM = 40;
 /** Photos closer together than this are one occasion. */
 const OCCASION_MS = 5 * DAY_MS;
 /** A year's holidays in one resort are further apart than this; photos at home aren't. */
@@ -14,48 +14,37 @@ export interface Fix {
 }
 
 /** A stretch of time in which one area keeps coming up. */
-export interface Home {
-  centre: Position;
+export interface Home extends Area {
   fromMs: number;
   untilMs: number;
   occasions: number[];
   visits: number;
 }
 
-/** Gives each position the centre of its area: the first position that was seen there. */
-function areaFinder(): (position: Position) => Position {
-  const centres = new Map<number, Position[]>();
-  const cellOf = (lat: number, lng: number): number =>
-    Math.floor(lat) * 360 + ((Math.floor(lng) + 360) % 360);
-  let last: Position | undefined;
-
-  function search(position: Position): Position {
-    const { lat, lng } = position;
-    for (let around = 0; around < 9; around++) {
-      const cell = centres.get(cellOf(lat + Math.floor(around / 3) - 1, lng + (around % 3) - 1));
-      const centre = cell?.find((other) => distanceKm(other, position) <= AREA_RADIUS_KM);
-      if (centre) return centre;
-    }
-    centres.set(cellOf(lat, lng), [...(centres.get(cellOf(lat, lng)) ?? []), position]);
-    return position;
-  }
-
-  return (position) =>
-    (last = last && distanceKm(last, position) <= AREA_RADIUS_KM ? last : search(position));
+/** Its centre is the first position that was seen there. */
+interface VisitedArea extends Area {
+  latest: Home | null;
 }
 
 function stretchesOf(fixes: Fix[]): Home[] {
-  const centreOf = areaFinder();
-  const [all, latest] = [new Array<Home>(), new Map<Position, Home>()];
+  const visited = new AreaGrid<VisitedArea>();
+  const all: Home[] = [];
+  let area: VisitedArea | undefined;
   let previous: Home | undefined;
   for (const { timeMs, position } of fixes) {
-    const centre = centreOf(position);
-    let stretch = latest.get(centre);
-    if (!stretch || timeMs - stretch.untilMs > LONGEST_ABSENCE_MS) {
-      stretch = { centre, fromMs: timeMs, untilMs: timeMs, occasions: [], visits: 0 };
-      latest.set(centre, stretch);
-      all.push(stretch);
+    if (!area || !holds(area, position))
+      area = visited.find(position) ?? visited.add({ centre: position, latest: null });
+    if (!area.latest || timeMs - area.latest.untilMs > LONGEST_ABSENCE_MS) {
+      area.latest = {
+        centre: area.centre,
+        fromMs: timeMs,
+        untilMs: timeMs,
+        occasions: [timeMs],
+        visits: 0,
+      };
+      all.push(area.latest);
     }
+    const stretch = area.latest;
     if (stretch !== previous || timeMs - stretch.untilMs >= OCCASION_MS) stretch.visits++;
     if (timeMs - (stretch.occasions.at(-1) ?? -Infinity) >= OCCASION_MS)
       stretch.occasions.push(timeMs);
@@ -71,22 +60,25 @@ function looksLivedIn({ fromMs, untilMs, occasions, visits }: Home): boolean {
   return occasions.length >= 4 && days >= (visits > 1 ? 28 : 90);
 }
 
+const spans = (home: Home, timeMs: number): boolean =>
+  timeMs >= home.fromMs && timeMs <= home.untilMs;
+
 /** Where the member has lived, and when. `fixes` are in order of time. Holiday photos give none. */
 export function findHomes(fixes: Fix[]): Home[] {
   const livedIn = stretchesOf(fixes).filter(looksLivedIn);
   // A town that is often visited is outweighed by the true home of the same months.
   const outweighs = (other: Home, home: Home): boolean =>
-    other.occasions.filter((timeMs) => timeMs >= home.fromMs && timeMs <= home.untilMs).length >
-    home.occasions.length;
+    other.occasions.filter((timeMs) => spans(home, timeMs)).length > home.occasions.length;
   return livedIn.filter((home) => !livedIn.some((other) => outweighs(other, home)));
 }
 
-export function isAtHome(homes: Home[], { timeMs, position }: Fix): boolean {
-  return homes.some(
-    ({ centre, fromMs, untilMs }) =>
-      distanceKm(centre, position) <= AREA_RADIUS_KM &&
+export function atHomeTest(homes: Home[]): (fix: Fix) => boolean {
+  const grid = new AreaGrid<Home>();
+  for (const home of homes) grid.add(home);
+  return ({ timeMs, position }) =>
+    !!grid.find(
+      position,
       // Outside its own years it is still home, unless the member lived somewhere else then.
-      ((timeMs >= fromMs && timeMs <= untilMs) ||
-        !homes.some((other) => timeMs >= other.fromMs && timeMs <= other.untilMs)),
-  );
+      (home) => spans(home, timeMs) || !homes.some((other) => spans(other, timeMs)),
+    );
 }

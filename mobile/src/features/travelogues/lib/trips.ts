@@ -1,5 +1,5 @@
 import { inCaptureOrder, type Shot } from "./candidates";
-import { DAY_MS, findHomes, isAtHome, type Fix } from "./homes";
+import { atHomeTest, DAY_MS, findHomes, type Fix } from "./homes";
 
 const LONGEST_PAUSE_MS = 10 * DAY_MS;
 /** Screenshots have no position either, and must not chain every trip to the next. */
@@ -72,7 +72,8 @@ export function findTrips<Photo extends Shot>(photos: Photo[]): Photo[][] {
       fixes.push({ moment, timeMs: moment.timeMs, position: moment.photo.position });
   }
   const homes = findHomes(fixes);
-  for (const fix of fixes) fix.moment.away = !isAtHome(homes, fix);
+  const isAtHome = atHomeTest(homes);
+  for (const fix of fixes) fix.moment.away = !isAtHome(fix);
 
   const spells = splitWhere(timeline, (a, b) => b.timeMs - a.timeMs > LONGEST_PAUSE_MS);
   for (const spell of spells) placeTheUnplaced(spell, homes.length > 0);
