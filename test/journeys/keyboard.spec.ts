@@ -105,6 +105,34 @@ test("the tabs come before the feed, and Space ticks photos and picks a visibili
   await expect(button(page, /^Private/)).toBeFocused();
 });
 
+test("Tab goes down a long feed in order, and arrow keys turn a post's photos", async ({
+  page,
+  member,
+}) => {
+  const captions = Array.from({ length: 12 }, (_, number) => `Stop ${number}.`);
+  for (const caption of captions.toReversed())
+    await member.publish({ caption, media: [await member.photoItem(), await member.photoItem()] });
+  await page.reload();
+
+  const card = (caption) => page.getByRole("article").filter({ hasText: caption });
+  await tabTo(card(captions[0]).getByRole("link"));
+  for (const [index, next] of captions.slice(1).entries()) {
+    await tabTo(button(card(captions[index]), "Send this post"));
+    await expect(card(next)).toBeAttached();
+    await page.keyboard.press("Tab");
+    await expect(card(next).getByRole("link")).toBeFocused();
+  }
+
+  await press(button(card(captions.at(-1)), /^Comment/));
+  await expect(button(page, "Next item")).toBeVisible();
+  await press(button(page, "View photo 1 full screen"));
+  await expect(sheet(page).locator(":focus")).toContainText("1 / 2");
+  await page.keyboard.press("ArrowRight");
+  await expect(sheet(page)).toContainText("2 / 2");
+  await page.keyboard.press("Escape");
+  await expect(button(page, "View photo 1 full screen")).toBeFocused();
+});
+
 test("arrow keys pan the Map", async ({ page, member }) => {
   await member.publish({ placeAt: KYOTO });
   await press(tab(page, "Map"));

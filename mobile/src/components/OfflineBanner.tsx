@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: GUTTER,
     paddingVertical: 7,
-    backgroundColor: FLOATING.edge,
+    backgroundColor: FLOATING.fill,
   },
   words: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import type { Paged } from "@/lib/cache/use-paged";
 import { useColors } from "@/lib/theme";
 import { Button } from "./Button";
+import { ListCell } from "./ListCell";
 import { NotLoaded } from "./NotLoaded";
 
 export interface PagedListProps<Row> extends FlashListProps<Row> {
@@ -28,6 +29,7 @@ export function PagedList<Row extends { id: string }>({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       keyExtractor={(row) => row.id}
       refreshing={refreshing}
       onRefresh={() => startRefresh(refresh)}

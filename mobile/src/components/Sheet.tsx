@@ -69,6 +69,8 @@ export function Sheet({ title, onClose, pinned, filled, children }: Props): Reac
           onResponderRelease={onClose}
         />
         <Animated.View
+          // Or a browser would focus the first field, and raise a keyboard over the rest.
+          tabIndex={-1}
           style={[styles.sheet, isTall && styles.tall, { transform: [{ translateY: offset }] }]}
         >
           <View {...drag.panHandlers} style={styles.handle}>

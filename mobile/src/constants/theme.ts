@@ -44,8 +44,8 @@ export type Scheme = keyof typeof SCHEMES;
 /** Behind small text and buttons on a photo. White on it has a contrast of 4.5 even over snow. */
 export const PHOTO_SHADE = "rgba(14, 16, 20, 0.62)";
 
-/** Toasts and the progress chip, which float over anything in either scheme. */
-export const FLOATING = { fill: "#24272C", edge: "#3A3F46" };
+/** Toasts, the progress chip and the offline banner, which stand out from anything in either scheme. */
+export const FLOATING = { fill: "#30343A", edge: "#50565F" };
 
 /** Each carries a white initial at a contrast of 4.5 or more. */
 export const AVATAR_COLORS = ["#2F6F8F", "#6B5B95", "#2E7355", "#A3512B", "#9A3F63", "#4F5D9E"];

@@ -6,6 +6,7 @@ import { Button } from "@/components/Button";
 import { FormField } from "@/components/FormField";
 import { InlineError } from "@/components/InlineError";
 import { guestApi } from "@/lib/api/connect";
+import { hasMouse } from "@/lib/device/mouse";
 import { useApiForm } from "@/lib/use-api-form";
 import type { StepProps } from "../lib/steps";
 import { RulesAgreement } from "./Rules";
@@ -21,6 +22,7 @@ export function LogInStep({ email, goTo, onSignedIn }: StepProps): ReactNode {
         name="email"
         label="Email"
         kind="email"
+        autoFocus={hasMouse()}
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("password")}
       />

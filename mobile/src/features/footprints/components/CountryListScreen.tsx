@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import type { Flag } from "@wayflag/contract/footprints";
 import { isPrivate } from "@/canvas/map/flags";
 import { RowsLoading } from "@/components/Bone";
+import { ListCell } from "@/components/ListCell";
 import { NotLoaded } from "@/components/NotLoaded";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { Row } from "@/components/Rows";
@@ -61,6 +62,7 @@ export function CountryListScreen(): ReactNode {
       <TopBar title="Flags by country" home="/map" />
       <OfflineBanner />
       <FlashList
+        CellRendererComponent={ListCell}
         data={rows}
         keyExtractor={({ id }) => id}
         getItemType={({ kind }) => kind}

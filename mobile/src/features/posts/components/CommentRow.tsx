@@ -64,6 +64,6 @@ export function CommentRow({
 const styles = StyleSheet.create({
   comment: { paddingLeft: GUTTER, paddingRight: 6, paddingBottom: 8 },
   byline: { flexDirection: "row", alignItems: "center", gap: 8 },
-  time: { flexGrow: 1 },
+  time: { flexGrow: 1, flexShrink: 0 },
   text: { marginTop: -8, marginLeft: 42, marginRight: 10 },
 });

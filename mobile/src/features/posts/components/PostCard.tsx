@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
   cover: { borderRadius: CARD_RADIUS, overflow: "hidden" },
   length: { top: 10, left: 10 },
   count: { position: "absolute", top: 10, right: 10 },
-  caption: { marginTop: -4, overflow: "hidden" },
+  caption: { overflow: "hidden" },
   skeleton: { gap: 12, padding: GUTTER },
   skeletonByline: { flexDirection: "row", alignItems: "center", gap: 10 },
 });

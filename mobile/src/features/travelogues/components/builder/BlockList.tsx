@@ -11,6 +11,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { LIMITS } from "@wayflag/contract/limits";
 import { TOO_MANY_BLOCKS } from "@wayflag/contract/travelogues";
 import { Button } from "@/components/Button";
+import { ListCell } from "@/components/ListCell";
 import { GUTTER } from "@/constants/theme";
 import { askToConfirm } from "@/lib/ask";
 import { newId } from "@/lib/ids";
@@ -144,6 +145,7 @@ export function BlockList({ draft, header, onRetag }: Props): ReactNode {
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={list}
       data={rows}
       keyExtractor={({ id }) => id}

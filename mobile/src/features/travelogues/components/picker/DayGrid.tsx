@@ -5,6 +5,7 @@ import { useMemo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { localDay } from "@wayflag/contract/capture-time";
 import { Button } from "@/components/Button";
+import { ListCell } from "@/components/ListCell";
 import { Notice } from "@/components/Notice";
 import { PhotoTag } from "@/components/PhotoTag";
 import { Tap } from "@/components/Tap";
@@ -83,6 +84,7 @@ export function DayGrid({ photos, ticked, onTick }: Props): ReactNode {
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={rows}
       keyExtractor={({ id }) => id}
       getItemType={({ heading }) => (heading ? "day" : "photos")}

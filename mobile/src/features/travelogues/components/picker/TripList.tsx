@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { localDay } from "@wayflag/contract/capture-time";
 import { RowsLoading } from "@/components/Bone";
 import { Button } from "@/components/Button";
+import { ListCell } from "@/components/ListCell";
 import { Notice } from "@/components/Notice";
 import { NotLoaded } from "@/components/NotLoaded";
 import { Tap } from "@/components/Tap";
@@ -121,6 +122,7 @@ export function TripList({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={trips}
       keyExtractor={([first]) => first?.id ?? ""}
       renderItem={({ item }) => (

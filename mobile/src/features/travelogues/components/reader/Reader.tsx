@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import type { Block, PhotoBlock, Travelogue } from "@wayflag/contract/travelogues";
 import { viewer } from "@/canvas";
 import { Glyph } from "@/components/Glyph";
+import { ListCell } from "@/components/ListCell";
 import { Photo } from "@/components/Photo";
 import { Tap } from "@/components/Tap";
 import { Text } from "@/components/Text";
@@ -105,6 +106,7 @@ export function Reader({ travelogue, children, footer, onCoverShownChange }: Pro
   return (
     <>
       <FlashList
+        CellRendererComponent={ListCell}
         data={rows}
         getItemType={({ kind }) => kind}
         renderItem={({ item }) => renderRow(item)}
