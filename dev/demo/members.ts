@@ -1,5 +1,11 @@
 export const DEMO_PASSWORD = "wayflag-demo";
 
+export const DEMO_TRAVELLER = {
+  email: "demo@example.com",
+  displayName: "Demo One",
+  bio: "A demo account. Slow trains and early light.",
+};
+
 export const DEMO_MODERATOR = {
   email: "moderator@example.com",
   displayName: "Demo Moderator",
@@ -7,11 +13,7 @@ export const DEMO_MODERATOR = {
 };
 
 export const DEMO_MEMBERS = [
-  {
-    email: "demo@example.com",
-    displayName: "Demo One",
-    bio: "A demo account. Slow trains and early light.",
-  },
+  DEMO_TRAVELLER,
   { email: "demo2@example.com", displayName: "Demo Two", bio: "A demo account. Deserts, mostly." },
   {
     email: "demo3@example.com",
