@@ -134,8 +134,8 @@ it("builds a travelogue, where Android's back button leaves only the step", asyn
   const { DeviceEventEmitter } = require("react-native");
   await app.signIn(me);
   await app.press("Choose dates");
+  await app.fill({ "First day": "03/04/2026" });
   await app.press("Show photos");
-  await app.press("See all 1 photo");
   await app.see("0 of 1 ticked");
   if (process.env.EXPO_OS === "ios") await app.press("Back");
   else app.act(() => DeviceEventEmitter.emit("hardwareBackPress"));
