@@ -2,7 +2,7 @@ import { Buffer } from "node:buffer";
 import { randomUUID } from "node:crypto";
 import { format } from "node:util";
 import { phone, resetPhone } from "./phone";
-import { exchange, trackTimers } from "./runtime";
+import { exchange, fetch, trackTimers } from "./runtime";
 
 /** What test/support/phone-server.ts made. */
 export const world = JSON.parse(process.env.WORLD);
@@ -34,7 +34,7 @@ function createUploadTask(url, options) {
     const body = Buffer.concat(parts.map((part) => Buffer.from(part)));
     options.onProgress({ bytesSent: body.length / 2, totalBytes: body.length });
     const headers = { ...options.headers, "content-type": "multipart/form-data; boundary=part" };
-    return exchange(url, { method: "POST", headers, body });
+    return { body: await exchange(url, { method: "POST", headers, body }) };
   };
   return { uploadAsync, release() {} };
 }
@@ -55,6 +55,8 @@ export function launch(location = "/") {
   const { act, configure, fireEvent, getMockContext, render, waitFor } = library;
   configure({ asyncUtilTimeout: 120_000 });
   Object.assign(require("expo-file-system").File.prototype, { createUploadTask });
+  // Loading Expo has just put its own native one there.
+  globalThis.fetch = fetch;
 
   // Not renderRouter, whose fake timers can't wait for a real server.
   const context = getMockContext("src/app");

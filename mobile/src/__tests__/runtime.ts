@@ -22,12 +22,12 @@ export function exchange(url, { body, ...options } = {}) {
   });
 }
 
-globalThis.fetch = async (url) => {
+export async function fetch(url) {
   // CanvasKit, which draws in place of the phone's Skia, fetches its files.
   if (url.startsWith("file:")) return new (require("expo-file-system").File)(url);
   const body = await exchange(url);
   return { json: async () => JSON.parse(body) };
-};
+}
 
 globalThis.XMLHttpRequest = class {
   headers = {};
