@@ -58,6 +58,15 @@ it("lets the post's author but no stranger delete a comment, which then stays de
   expect((await comment(writer, post.id, "Lovely", id)).status).toBe(410);
 });
 
+it("shows no one a comment that a block hides from the post's author", async () => {
+  const [post, heckler] = [await author.publish(), await server.signUp()];
+  await comment(heckler, post.id);
+  await heckler.put(`/users/${author.id}/block`);
+  expect(await stranger.getAll(`/posts/${post.id}/comments`)).toEqual([]);
+  await heckler.delete(`/users/${author.id}/block`);
+  expect(await stranger.getAll(`/posts/${post.id}/comments`)).toHaveLength(1);
+});
+
 it("answers 404 for likes and comments on a private or deleted post", async () => {
   const [hidden, gone] = [await author.publish({ visibility: "private" }), await author.publish()];
   await author.delete(`/posts/${gone.id}`);

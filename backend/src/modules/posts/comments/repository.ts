@@ -3,7 +3,7 @@ import { perDatabase, type Database, type Queries } from "@/core/database";
 import { beforeCursor, newestPage, UNSEEN_LIMIT, type TimeCursor } from "@/core/paging";
 import { members } from "@/modules/members/models";
 import { bylineColumns, type BylineRow } from "@/modules/members/repository";
-import { memberVisibleTo } from "@/modules/members/visibility";
+import { blockedEitherWay, memberVisibleTo } from "@/modules/members/visibility";
 import { comments } from "../models";
 
 type CommentRow = typeof comments.$inferSelect;
@@ -42,7 +42,12 @@ export const findShownComment = commentQuery<{ id: string }>(
   eq(comments.id, sql.placeholder("id")),
 );
 
-export const findCommentPage = commentQuery<TimeCursor>("comment_page", beforeCursor(comments));
+/** What a post's author can't see, and so can't delete, shows under their post to no one. */
+export const findCommentPage = commentQuery<TimeCursor & { postAuthorId: string }>(
+  "comment_page",
+  sql`${beforeCursor(comments)}
+    and ${comments.authorId} not in (${blockedEitherWay(sql.placeholder("postAuthorId"))})`,
+);
 
 export async function findComment(db: Queries, id: string): Promise<CommentRow | undefined> {
   const [row] = await db.select().from(comments).where(eq(comments.id, id));

@@ -36,7 +36,12 @@ export async function readComments(
 ): Promise<Page<Comment[]>> {
   const [post] = await findPost(db, { id: postId, viewerId });
   if (!post) throw notFound("post");
-  const rows = await findCommentPage(db, { postId, viewerId, ...timeCursor(cursor) });
+  const rows = await findCommentPage(db, {
+    postId,
+    viewerId,
+    postAuthorId: post.author.id,
+    ...timeCursor(cursor),
+  });
   return timePageOf(rows).with((shown) => shown.map((row) => commentView(row, origin)));
 }
 
