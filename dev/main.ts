@@ -7,7 +7,7 @@ import { parseArgs } from "node:util";
 import { buildPlaces } from "@wayflag/atlas/places/build";
 import { buildTiles } from "@wayflag/atlas/tiles/build";
 import { runUntilSignal } from "@wayflag/backend/core/lifetime";
-import { readSettings } from "@wayflag/backend/core/settings";
+import { DEFAULT_PORT, readSettings } from "@wayflag/backend/core/settings";
 import { smtpMailer } from "@wayflag/backend/core/smtp";
 import { PLACES_DIR } from "@wayflag/backend/folders";
 import { atlasPlaces } from "@wayflag/backend/modules/places/atlas-source";
@@ -63,7 +63,7 @@ await runUntilSignal(async () => {
   const inbox = await startInbox(({ to, subject }) => console.log(`Mail to ${to}: ${subject}`));
   const settings = readSettings({
     MEDIA_DIR: join(folder, "media"),
-    PUBLIC_URL: `http://localhost:${EXPO_PORT}`,
+    PUBLIC_URL: `http://localhost:${flags["api-only"] ? process.env.PORT || DEFAULT_PORT : EXPO_PORT}`,
     SECRET_KEY: await keptSecret(folder),
     SMTP_URL: inbox.url,
     MAIL_FROM: "Wayflag <hello@wayflag.example>",

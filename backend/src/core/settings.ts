@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+export const DEFAULT_PORT = 4000;
+
 const count = z.coerce.number().int().positive();
 const list = z.string().transform((text) => text.split(",").map((entry) => entry.trim()));
 
@@ -7,7 +9,7 @@ const schema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "must start with postgres://"),
   DATABASE_POOL_SIZE: count.min(4).default(10),
   HOST: z.string().default("0.0.0.0"),
-  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  PORT: z.coerce.number().int().min(0).max(65535).default(DEFAULT_PORT),
   MEDIA_DIR: z.string(),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: "must be an http:// or https:// address" })
