@@ -6,7 +6,8 @@ export default defineConfig({
   outputDir: "../test-results",
   fullyParallel: true,
   forbidOnly: true,
-  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  // Each has a server with its own connections, and PostgreSQL allows 100 by default.
+  workers: Math.min(4, Math.max(2, availableParallelism() - 1)),
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: "list",
@@ -18,6 +19,7 @@ export default defineConfig({
   },
   projects: [
     { name: "journeys", testDir: "journeys" },
+    { name: "record-format", testDir: "stored-data" },
     { name: "files", testDir: "files" },
   ],
 });
