@@ -32,7 +32,7 @@ export function panned(camera: Camera, right: number, down: number): Camera {
 }
 
 /** At the widest, the whole world fits across the view. */
-export function widestZoom(size: Size): number {
+function widestZoom(size: Size): number {
   "worklet";
   return Math.log2(size.width / WORLD_POINTS);
 }

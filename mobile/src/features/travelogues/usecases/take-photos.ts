@@ -1,6 +1,6 @@
 import { phoneLibrary } from "@/features/library/device/phone-library";
 import { reportProblems } from "@/features/library/hooks/use-library-import";
-import type { Problem } from "@/features/library/lib/types";
+import type { LibraryAsset, PickedFile, Problem } from "@/features/library/lib/types";
 import { importDated } from "@/features/library/usecases/import-files";
 import { newId } from "@/lib/ids";
 import type { MemberSpace } from "@/lib/space/member-space";
@@ -15,6 +15,13 @@ export async function takePhotos(
 ): Promise<DraftPhoto[]> {
   const photos: DraftPhoto[] = [];
   const problems: Problem[] = [];
+
+  async function openAsset(asset: LibraryAsset): Promise<PickedFile | undefined> {
+    const file = await phoneLibrary?.open(asset).catch(() => undefined);
+    if (!file)
+      problems.push({ name: asset.name, reason: "can't be opened. It may be in the cloud." });
+    return file;
+  }
 
   for (const [index, candidate] of ticked.entries()) {
     onProgress(index);
@@ -31,18 +38,7 @@ export async function takePhotos(
       continue;
     }
 
-    const file =
-      candidate.from === "file"
-        ? candidate.file
-        : await phoneLibrary
-            ?.open(candidate.asset)
-            .catch(
-              () =>
-                void problems.push({
-                  name: candidate.asset.name,
-                  reason: "can't be opened. It may be in the cloud.",
-                }),
-            );
+    const file = candidate.from === "file" ? candidate.file : await openAsset(candidate.asset);
     const imported = await importDated(space, file ? [{ file, takenAt, position }] : []);
     problems.push(...imported.problems);
     photos.push(
