@@ -17,8 +17,6 @@ const COMPRESSION: RouteShorthandOptions["compress"] = {
   zlibOptions: { level: 3 },
 };
 
-const MOST_BYTES_PER_CODE_UNIT = 3;
-
 type Answer<Data extends z.ZodType> = Promise<
   (z.input<Data> extends null ? void : z.input<Data>) | Page<z.input<Data>>
 >;
@@ -75,12 +73,10 @@ export function envelopeFor(endpoint: Endpoint): (answer: unknown) => object {
       : { data: data.parse(answer ?? null), meta: {} };
 }
 
-/** Encodes in one pass, into room that is sure to be enough. Text would be measured twice first. */
+/** Encoded here, once. Text would be measured twice more on its way out. */
 function asJson(reply: FastifyReply, body: object): Buffer {
-  const text = JSON.stringify(body);
-  const room = Buffer.allocUnsafe(text.length * MOST_BYTES_PER_CODE_UNIT);
   reply.type("application/json; charset=utf-8");
-  return room.subarray(0, room.write(text));
+  return Buffer.from(JSON.stringify(body));
 }
 
 /** Binds the contract's endpoints to Fastify: bearer check, rate limit, input and envelope. */

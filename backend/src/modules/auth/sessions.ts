@@ -61,7 +61,12 @@ export async function closeOtherSessions(
 
 /** The check looks the sign-in up on every call, so that ending it ends access at once. */
 export function tokenCheck({ db, settings }: Context): (accessToken: string) => Promise<Viewer> {
-  const verify = createVerifier({ key: settings.SECRET_KEY, algorithms: ["HS256"] });
+  const verify = createVerifier({
+    key: settings.SECRET_KEY,
+    algorithms: ["HS256"],
+    // It spares checking a signature again, and only until the token expires.
+    cache: 10_000,
+  });
 
   function sessionIdIn(accessToken: string): string {
     try {

@@ -54,9 +54,10 @@ export async function readNearby(
   const next = around.filter(({ isNext }) => isNext);
   const placeIds = next.map(({ id }) => id);
   const found = next.length > 0 ? await findPostsInTurn(db, { ...page, placeIds }) : [];
-  const inOrder = next.flatMap((place) =>
-    found.filter((post) => post.place?.id === place.id).map((post) => ({ post, place })),
-  );
+  const inOrder = [];
+  for (const place of next) {
+    for (const post of found) if (post.place?.id === place.id) inOrder.push({ post, place });
+  }
 
   return pageOf(inOrder, ({ post, place }) => [
     place.distanceKm,
