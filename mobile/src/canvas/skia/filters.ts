@@ -1,77 +1,122 @@
 import {
+  ClipOp,
   FilterMode,
   ImageFormat,
   MipmapMode,
   Skia,
+  type SkCanvas,
   type SkImage,
 } from "@shopify/react-native-skia";
 import { LIMITS } from "@wayflag/contract/limits";
+import { giveWayToScreen } from "@/lib/device/give-way";
 
 // Previews and exports are drawn by the same code, off screen, so their pixels match. A live
 // canvas wouldn't: in browsers Skia shows its sRGB values as Display P3.
 
 const JPEG_QUALITY = LIMITS.photoQuality * 100;
+/** In a browser, a filter takes about 50 ms over this many. */
+const PIXELS_AT_A_TIME = 450_000;
+
+let latest: Promise<unknown> = Promise.resolve();
+
+/** One picture at a time, or the steps of nine would all fall between the same two frames. */
+function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  const result = latest.then(work, work);
+  latest = result;
+  return result;
+}
 
 /** CanvasKit's objects are never collected, so each image is freed after its one use. */
-function spend<Result>(image: SkImage, work: (image: SkImage) => Result): Result {
+async function spend<Result>(
+  coming: Promise<SkImage>,
+  work: (image: SkImage) => Result | Promise<Result>,
+): Promise<Result> {
+  const image = await coming;
   try {
-    return work(image);
+    await giveWayToScreen();
+    return await work(image);
   } finally {
     image.dispose();
   }
 }
 
-/** A copy on white, at `scale`, through `matrix` if there is one. */
-function redraw(image: SkImage, scale: number, matrix?: number[]): SkImage {
-  const [width, height] = [Math.ceil(image.width() * scale), Math.ceil(image.height() * scale)];
+async function drawOnWhite(
+  width: number,
+  height: number,
+  draw: (canvas: SkCanvas) => void | Promise<void>,
+): Promise<SkImage> {
   const surface = Skia.Surface.Make(width, height);
   if (!surface) throw new Error("Skia gave no surface");
-  const paint = Skia.Paint();
-  const filter = matrix && Skia.ColorFilter.MakeMatrix(matrix);
-  if (filter) paint.setColorFilter(filter);
-
-  const canvas = surface.getCanvas();
-  canvas.clear(Skia.Color("white"));
-  canvas.drawImageRectOptions(
-    image,
-    Skia.XYWHRect(0, 0, image.width(), image.height()),
-    Skia.XYWHRect(0, 0, width, height),
-    scale < 1 ? FilterMode.Linear : FilterMode.Nearest,
-    scale < 1 ? MipmapMode.Nearest : MipmapMode.None,
-    paint,
-  );
-  const drawn = surface.makeImageSnapshot();
-  for (const used of [filter, paint, surface]) used?.dispose();
-  return drawn;
+  try {
+    const canvas = surface.getCanvas();
+    canvas.clear(Skia.Color("white"));
+    await draw(canvas);
+    return surface.makeImageSnapshot();
+  } finally {
+    surface.dispose();
+  }
 }
 
 async function open(uri: string, shortSide = Infinity): Promise<SkImage> {
-  const image = Skia.Image.MakeImageFromEncoded(await Skia.Data.fromURI(uri));
+  const data = await Skia.Data.fromURI(uri);
+  await giveWayToScreen();
+  const image = Skia.Image.MakeImageFromEncoded(data);
   if (!image) throw new Error("Skia can't decode the picture");
   const scale = Math.min(1, shortSide / Math.min(image.width(), image.height()));
-  return spend(image, (decoded) => redraw(decoded, scale));
+  const [width, height] = [Math.ceil(image.width() * scale), Math.ceil(image.height() * scale)];
+  return drawOnWhite(width, height, (canvas) =>
+    canvas.drawImageRectOptions(
+      image,
+      Skia.XYWHRect(0, 0, image.width(), image.height()),
+      Skia.XYWHRect(0, 0, width, height),
+      scale < 1 ? FilterMode.Linear : FilterMode.Nearest,
+      scale < 1 ? MipmapMode.Nearest : MipmapMode.None,
+    ),
+  ).finally(() => image.dispose());
+}
+
+function throughMatrix(image: SkImage, matrix: number[]): Promise<SkImage> {
+  const [width, height] = [image.width(), image.height()];
+  const rows = Math.ceil(PIXELS_AT_A_TIME / width);
+  return drawOnWhite(width, height, async (canvas) => {
+    const [paint, filter] = [Skia.Paint(), Skia.ColorFilter.MakeMatrix(matrix)];
+    paint.setColorFilter(filter);
+    for (let top = 0; top < height; top += rows) {
+      if (top > 0) await giveWayToScreen();
+      canvas.save();
+      canvas.clipRect(Skia.XYWHRect(0, top, width, rows), ClipOp.Intersect, false);
+      canvas.drawImage(image, 0, 0, paint);
+      canvas.restore();
+    }
+    for (const used of [filter, paint]) used.dispose();
+  });
 }
 
 /** The picture in sRGB, as a JPEG that is fine enough to be compressed again. */
-export async function toScreenColours(uri: string): Promise<Uint8Array> {
-  return spend(await open(uri), (image) => image.encodeToBytes(ImageFormat.JPEG, 98));
+export function toScreenColours(uri: string): Promise<Uint8Array> {
+  return inTurn(() => spend(open(uri), (image) => image.encodeToBytes(ImageFormat.JPEG, 98)));
 }
 
 /** The picture through a colour matrix, as a JPEG. */
-export async function bakeFilter(uri: string, matrix: number[]): Promise<Uint8Array> {
-  const filtered = spend(await open(uri), (plain) => redraw(plain, 1, matrix));
-  return spend(filtered, (image) => image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY));
+export function bakeFilter(uri: string, matrix: number[]): Promise<Uint8Array> {
+  const toJpeg = (image: SkImage): Uint8Array =>
+    image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
+  return inTurn(() => spend(open(uri), (plain) => spend(throughMatrix(plain, matrix), toJpeg)));
 }
 
 /** The picture through each of the matrices, as URIs that any image view can show. */
-export async function previewFilters(
+export function previewFilters(
   uri: string,
   matrices: number[][],
   shortSide: number,
 ): Promise<string[]> {
   const toUri = (image: SkImage): string =>
     `data:image/jpeg;base64,${image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY)}`;
-  return spend(await open(uri, shortSide), (plain) =>
-    matrices.map((matrix) => spend(redraw(plain, 1, matrix), toUri)),
+  return inTurn(() =>
+    spend(open(uri, shortSide), async (plain) => {
+      const uris: string[] = [];
+      for (const matrix of matrices) uris.push(await spend(throughMatrix(plain, matrix), toUri));
+      return uris;
+    }),
   );
 }
