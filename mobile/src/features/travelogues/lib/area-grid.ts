@@ -3,11 +3,10 @@ import { distanceKm, type Position } from "@wayflag/contract/geo";
 const RADIUS_KM = 40;
 const RADIUS_DEGREES = RADIUS_KM / 111;
 
-export interface Area {
-  centre: Position;
-}
+/** All that lies within the radius of this centre. */
+export type Area = Position;
 
-export function holds({ centre }: Area, position: Position): boolean {
+export function holds(centre: Area, position: Position): boolean {
   return (
     Math.abs(centre.lat - position.lat) <= RADIUS_DEGREES &&
     distanceKm(centre, position) <= RADIUS_KM
@@ -21,7 +20,7 @@ export class AreaGrid<Kept extends Area> {
   private readonly cells = new Map<number, Kept[]>();
 
   add(area: Kept): Kept {
-    const cell = cellOf(Math.floor(area.centre.lat), Math.floor(area.centre.lng));
+    const cell = cellOf(Math.floor(area.lat), Math.floor(area.lng));
     const neighbours = this.cells.get(cell);
     if (neighbours) neighbours.push(area);
     else this.cells.set(cell, [area]);

@@ -33,10 +33,13 @@ function stretchesOf(fixes: Fix[]): Home[] {
   let previous: Home | undefined;
   for (const { timeMs, position } of fixes) {
     if (!area || !holds(area, position))
-      area = visited.find(position) ?? visited.add({ centre: position, latest: null });
+      area =
+        visited.find(position) ??
+        visited.add({ lat: position.lat, lng: position.lng, latest: null });
     if (!area.latest || timeMs - area.latest.untilMs > LONGEST_ABSENCE_MS) {
       area.latest = {
-        centre: area.centre,
+        lat: area.lat,
+        lng: area.lng,
         fromMs: timeMs,
         untilMs: timeMs,
         occasions: [timeMs],
