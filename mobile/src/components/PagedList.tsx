@@ -1,4 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { useIsFocused } from "expo-router";
 import { useTransition, type ReactElement, type ReactNode, type Ref } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import type { Paged } from "@/lib/cache/use-paged";
@@ -24,6 +25,8 @@ export function PagedList<Row extends { id: string }>({
 }: PagedListProps<Row>): ReactNode {
   const colors = useColors();
   const [refreshing, startRefresh] = useTransition();
+  // In a browser a covered list has no height, so it is always at its end and would load every page.
+  const isInFront = useIsFocused();
   const loadMore = (): void =>
     void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }));
 
@@ -33,7 +36,7 @@ export function PagedList<Row extends { id: string }>({
       keyExtractor={(row) => row.id}
       refreshing={refreshing}
       onRefresh={() => startRefresh(refresh)}
-      onEndReached={loadMore}
+      onEndReached={isInFront ? loadMore : undefined}
       onEndReachedThreshold={1.5}
       keyboardShouldPersistTaps="handled"
       // New rows belong in view at the top, not above it.
