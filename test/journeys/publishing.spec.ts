@@ -180,3 +180,22 @@ test("the feed loads more as it scrolls, and refreshes from the top", async ({ p
   await button(page, "Refresh").click();
   await expect(shown(page, "Just in")).toBeInViewport();
 });
+
+test("a feed behind another screen loads no further pages", async ({ page, member }) => {
+  for (let number = 1; number <= 21; number++) await member.publish();
+  const laterPages = [];
+  page.on(
+    "request",
+    (request) => request.url().includes("feed?cursor") && laterPages.push(request.url()),
+  );
+  await button(page, "Refresh").click();
+  await button(page, /^Comment/)
+    .first()
+    .click();
+  await page.getByLabel("Add a comment").fill("Taking my time");
+  await button(page, "Send").click();
+  await expect
+    .poll(async () => (await member.get("/feed")).data.some(({ commentCount }) => commentCount))
+    .toBe(true);
+  expect(laterPages).toEqual([]);
+});
