@@ -161,6 +161,8 @@ test.describe("by touch", () => {
     }
     await member.publish({ media: [await member.photoItem(), await member.photoItem()] });
     await openNewestPost(page);
+    // The first photo stands in for the carousel until its code has loaded.
+    await expect(button(page, "Next item")).toBeVisible();
     await button(page, "View photo 1 full screen").dblclick();
     await expect(button(page, "Unlike, 1 like")).toBeVisible();
 
