@@ -51,6 +51,9 @@ export function MediaPager({
         keyExtractor={(item) => item.id}
         defaultIndex={startAt}
         loop={false}
+        // In "page" mode a drag that stops before the finger lifts goes back, however far it went.
+        snapMode="nearest"
+        snapMomentum={0.2}
         renderWindowSize={3}
         scrollEnabled={swipeable && items.length > 1}
         onConfigurePanGesture={swipeSidewaysOnly}
