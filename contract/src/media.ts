@@ -20,10 +20,12 @@ export interface Size {
   height: number;
 }
 
+const RATIOS = ratio.options;
+
 export function nearestRatio({ width, height }: Size): Ratio {
   const shape = Math.max(width, height) / Math.min(width, height);
   const gap = (name: Ratio): number => Math.abs(RATIO_VALUES[name] - shape);
-  return ratio.options.reduce((best, name) => (gap(name) < gap(best) ? name : best));
+  return RATIOS.reduce((best, name) => (gap(name) < gap(best) ? name : best));
 }
 
 /** The same shape with no side over `longestSide`. It is never enlarged. */

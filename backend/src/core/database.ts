@@ -10,6 +10,8 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 /** The database, or a transaction on it. */
 export type Queries = PgDatabase<NodePgQueryResultHKT>;
 
+const NAMING = { casing: "snake_case" } as const;
+
 // node-postgres reads its default user from $USER, which containers leave unset.
 pg.defaults.user ??= userInfo().username;
 
@@ -25,7 +27,7 @@ export function openDatabase(settings: DatabaseSettings, log: Logger): Database 
   const noteLoss = (err: Error): void => log.warn({ err }, "database connection lost");
   pool.on("error", noteLoss);
   pool.on("connect", (client) => client.on("error", noteLoss));
-  return drizzle(pool, { casing: "snake_case" });
+  return drizzle(pool, NAMING);
 }
 
 export function explainUnreachable(error: NodeJS.ErrnoException): never {
@@ -55,4 +57,17 @@ export function perDatabase<Built extends object, Db extends Queries = Database>
     built.set(db, value);
     return value;
   };
+}
+
+const connections = new WeakMap<pg.PoolClient, Queries>();
+
+/** `tx` is the connection's own for good, so what `perDatabase` builds on it serves the next transaction too. */
+export async function inTransaction<Result>(
+  db: Database,
+  work: (tx: Queries) => Promise<Result>,
+): Promise<Result> {
+  const client = await db.$client.connect();
+  const tx = connections.get(client) ?? drizzle(client, NAMING);
+  connections.set(client, tx);
+  return tx.transaction(() => work(tx)).finally(() => client.release());
 }

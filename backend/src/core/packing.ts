@@ -1,5 +1,4 @@
-import { sql, type Column, type GetColumnData, type SQL } from "drizzle-orm";
-import { perDatabase, type Queries } from "./database";
+import { Column, is, sql, type GetColumnData, type SQL } from "drizzle-orm";
 
 /**
  * A record that travels from PostgreSQL as one JSON list of its values. On a page of posts, columns
@@ -32,46 +31,37 @@ export class Packed<Value> {
   }
 }
 
-type ValueOf<Field> = Field extends Column
-  ? Exclude<GetColumnData<Field>, Date>
-  : Field extends Packed<infer Value> | SQL<infer Value>
+type ValueOf<Part> = Part extends Column
+  ? GetColumnData<Part>
+  : Part extends Packed<infer Value> | SQL<infer Value>
     ? Value
     : never;
 
-export function pack<Fields extends Record<string, Column | SQL | Packed<unknown>>>(
+type Field = Column | SQL | Packed<unknown>;
+
+function partOf(field: Field): { json: Column | SQL; revive?: (value: unknown) => unknown } {
+  if (field instanceof Packed)
+    return { json: field.json, revive: (list) => Array.isArray(list) && field.unpack(list) };
+  if (is(field, Column) && field.dataType === "date")
+    return { json: isoTime(field), revive: (time) => new Date(String(time)) };
+  return { json: field };
+}
+
+export function pack<Fields extends Record<string, Field>>(
   fields: Fields,
 ): Packed<{ [Name in keyof Fields]: ValueOf<Fields[Name]> }> {
-  const parts = Object.entries(fields).map(([name, field], index) =>
-    field instanceof Packed
-      ? { name, index, json: field.json, unpack: field.unpack }
-      : { name, index, json: field, unpack: null },
-  );
+  const parts = Object.values(fields).map(partOf);
   const list = sql.join(
     parts.map(({ json }) => json),
     sql`, `,
   );
-  return new Packed(sql`json_build_array(${list})`, (values) => {
-    const record = Object.create(Object.prototype);
-    for (const { name, index, unpack } of parts) {
-      const value = values[index];
-      record[name] = unpack && Array.isArray(value) ? unpack(value) : value;
-    }
-    return record;
+  const properties = Object.keys(fields).map((name, index) => {
+    const value = `values[${index}]`;
+    return `${JSON.stringify(name)}: ${parts[index]?.revive ? `${value} && parts[${index}].revive(${value})` : value}`;
   });
-}
-
-/** Prepares a hot read whose rows all come as one value. `Values` are its placeholders'. */
-export function listQuery<Values extends object, Row>(
-  name: string,
-  rows: Packed<Row[]>,
-): (db: Queries, values: Values) => Promise<Row[]> {
-  const statement = perDatabase((db: Queries) =>
-    db
-      .select({ rows: rows.column })
-      .from(sql`(select) once`)
-      .prepare(name),
-  );
-  return async (db, values: object) => (await statement(db).execute({ ...values }))[0]?.rows ?? [];
+  // A literal is several times faster than a loop over the names, which come from our source alone.
+  const unpack = new Function("parts", `return (values) => ({ ${properties.join()} })`)(parts);
+  return new Packed(sql`json_build_array(${list})`, unpack);
 }
 
 /** JSON has no dates, so this is how one is packed: as the text that `Date.toISOString` gives. */

@@ -2,6 +2,7 @@ import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { z } from "zod";
 import { Refusal } from "@wayflag/contract/errors";
 import { LIMITS } from "@wayflag/contract/limits";
+import { given } from "./hot-reads";
 
 export class Page<Data> {
   constructor(
@@ -51,7 +52,7 @@ export function timePageOf<Row extends TimeOrdered<Date, string>>(rows: Row[]): 
   return pageOf(rows, (row) => [row.createdAt.getTime(), row.id]);
 }
 
-/** Values for the placeholders of `beforeCursor`. */
+/** What `beforeCursor` is given. */
 export type TimeCursor = Record<"beforeTime" | "beforeId", string>;
 
 export function timeCursor(cursor: string | undefined): TimeCursor {
@@ -60,10 +61,9 @@ export function timeCursor(cursor: string | undefined): TimeCursor {
 }
 
 export function beforeCursor({ createdAt, id }: TimeOrdered<SQLWrapper, SQLWrapper>): SQL {
-  return sql`(${createdAt}, ${id}) < (${sql.placeholder("beforeTime")}::timestamptz, ${sql.placeholder("beforeId")}::uuid)`;
+  return sql`(${createdAt}, ${id}) < (${given("beforeTime", "timestamptz")}, ${given("beforeId", "uuid")})`;
 }
 
-/** drizzle's own `limit` is a parameter, which makes PostgreSQL plan every call. */
 const PLAIN_LIMIT = sql.raw(`limit ${PAGE_FETCH_SIZE}`);
 
 /**
@@ -73,7 +73,7 @@ const PLAIN_LIMIT = sql.raw(`limit ${PAGE_FETCH_SIZE}`);
  */
 export const UNSEEN_LIMIT = sql.raw(`limit (select ${PAGE_FETCH_SIZE})`);
 
-/** For `orderBy`. */
+/** Follows `order by`. */
 export function newestPage(
   { createdAt, id }: TimeOrdered<SQLWrapper, SQLWrapper>,
   limit = PLAIN_LIMIT,

@@ -1,7 +1,7 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Revision } from "@wayflag/contract/endpoint";
 import { Refusal } from "@wayflag/contract/errors";
-import type { Database, Queries } from "./database";
+import { inTransaction, perDatabase, type Database, type Queries } from "./database";
 import { usedIds } from "./models";
 
 type RecordKind = "post" | "comment" | "message" | "travelogue";
@@ -12,13 +12,25 @@ interface DeviceId {
   ownerId: string;
 }
 
+const idInsert = perDatabase((db: Queries) =>
+  db
+    .insert(usedIds)
+    .values({
+      id: sql.placeholder("id"),
+      kind: sql.placeholder("kind"),
+      ownerId: sql.placeholder("ownerId"),
+    })
+    .onConflictDoNothing()
+    .prepare("spend_id"),
+);
+
 /**
  * Marks an id as used, and tells whether this was its first use. A twin request waits here, on
  * the primary key, until the first one ends. A deletion calls it too, in case it overtook the
  * request that makes the record.
  */
 export async function spendId(db: Queries, { id, kind, ownerId }: DeviceId): Promise<boolean> {
-  const { rowCount } = await db.insert(usedIds).values({ id, kind, ownerId }).onConflictDoNothing();
+  const { rowCount } = await idInsert(db).execute({ id, kind, ownerId });
   return rowCount === 1;
 }
 
@@ -47,7 +59,7 @@ export async function createOnce<Made>(
   db: Database,
   { create, read, ...deviceId }: Creation<Made>,
 ): Promise<Made> {
-  await db.transaction(async (tx) => {
+  await inTransaction(db, async (tx) => {
     if (!(await isRepeat(tx, deviceId))) await create(tx);
   });
   const made = await read();

@@ -1,5 +1,6 @@
 import { setTimeout as pause } from "node:timers/promises";
 import type { Context, Viewer } from "@/core/context";
+import { inTransaction } from "@/core/database";
 import { disownIds } from "@/core/repeatable-writes";
 import { checkProof, type ProofFrom } from "@/modules/auth/credentials";
 import { deleteMemberCodes, deleteMemberSessions } from "@/modules/auth/repository";
@@ -17,7 +18,7 @@ export async function eraseAccount(
 ): Promise<void> {
   await checkProof(context, proof, viewer);
   const { memberId } = viewer;
-  const ended = await context.db.transaction(async (tx) => {
+  const ended = await inTransaction(context.db, async (tx) => {
     // From here on, nothing new can refer to the member.
     await lockMember(tx, memberId, "update");
     const sessionIds = await deleteMemberSessions(tx, memberId);

@@ -2,7 +2,7 @@ import { hash } from "@node-rs/argon2";
 import type { Proof } from "@wayflag/contract/auth";
 import { Refusal } from "@wayflag/contract/errors";
 import type { Context, Viewer } from "@/core/context";
-import type { Queries } from "@/core/database";
+import { inTransaction, type Queries } from "@/core/database";
 import { redeemCode } from "./codes";
 import { checkPassword } from "./passwords";
 import {
@@ -48,7 +48,7 @@ export async function replacePassword(
 ): Promise<void> {
   await checkProof(context, proof, viewer);
   const passwordHash = await hash(newPassword);
-  const ended = await context.db.transaction(async (tx) => {
+  const ended = await inTransaction(context.db, async (tx) => {
     await holdAccount(tx, viewer);
     await updateCredentials(tx, viewer.memberId, { passwordHash });
     return deleteMemberSessions(tx, viewer.memberId, viewer.sessionId);
@@ -62,7 +62,7 @@ export async function replaceEmail(
   viewer: Viewer,
 ): Promise<void> {
   await checkProof(context, proof, viewer);
-  await context.db.transaction(async (tx) => {
+  await inTransaction(context.db, async (tx) => {
     const { credentials } = await holdAccount(tx, viewer);
     if (credentials.email === email) return;
     if (credentials.emailConfirmedAt)

@@ -27,5 +27,5 @@ export async function filePassHolder(
   if (!sessionId || !ends || !signature || Number(ends) <= Date.now()) return null;
   if (!sameSignature(signature, sign(settings, "file pass", sessionId, ends, recordId)))
     return null;
-  return (await findViewer(db, sessionId))?.memberId ?? null;
+  return (await findViewer(db, { sessionId }))?.memberId ?? null;
 }

@@ -1,8 +1,8 @@
-import DataLoader from "dataloader";
 import { and, eq, gt, inArray, isNull, lt, ne, not, sql, type SQL } from "drizzle-orm";
 import type { Viewer } from "@/core/context";
-import { perDatabase, type Database, type Queries } from "@/core/database";
-import { given } from "@/core/placeholders";
+import type { Queries } from "@/core/database";
+import { given, rowQuery } from "@/core/hot-reads";
+import { pack } from "@/core/packing";
 import { members } from "@/modules/members/models";
 import type { MemberRow } from "@/modules/members/repository";
 import { credentials, sessions, signInCodes } from "./models";
@@ -69,25 +69,16 @@ export async function insertSession(db: Queries, row: typeof sessions.$inferInse
   await db.insert(sessions).values(row);
 }
 
-/** Calls that arrive together share one query. Nothing is kept, and no call joins a query already sent. */
-const viewers = perDatabase((db) => {
-  const statement = db
-    .select({ memberId: sessions.memberId, sessionId: sessions.id })
-    .from(sessions)
-    .where(sql`${sessions.id} = any (${given("ids", "uuid[]")})`)
-    .prepare("sessions_by_id");
-  return new DataLoader<string, Viewer | null>(
-    async (ids) => {
-      const rows = await statement.execute({ ids });
-      return ids.map((id) => rows.find(({ sessionId }) => sessionId === id) ?? null);
-    },
-    { cache: false, maxBatchSize: 100, batchScheduleFn: (send) => setImmediate(send) },
-  );
-});
+/** Every signed-in call makes this lookup, and a hundred take PostgreSQL under a millisecond. */
+const VIEWERS_AT_ONCE = 100;
 
-export function findViewer(db: Database, sessionId: string): Promise<Viewer | null> {
-  return viewers(db).load(sessionId);
-}
+export const findViewer = rowQuery<{ sessionId: string }, Viewer>(
+  "viewer",
+  pack({ memberId: sessions.memberId, sessionId: sessions.id }).from(
+    sql`${sessions} where ${sessions.id} = ${given("sessionId", "uuid")}`,
+  ),
+  VIEWERS_AT_ONCE,
+);
 
 /** Starts the sign-in's 90 days again, and gives its id. */
 export async function touchSession(db: Queries, refreshHash: string): Promise<string | undefined> {

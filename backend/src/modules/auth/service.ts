@@ -3,7 +3,7 @@ import { hash } from "@node-rs/argon2";
 import type { Account, SignedIn } from "@wayflag/contract/auth";
 import { notFound, Refusal } from "@wayflag/contract/errors";
 import type { Caller, Context, Reader } from "@/core/context";
-import type { Queries } from "@/core/database";
+import { inTransaction, type Queries } from "@/core/database";
 import { insertMember } from "@/modules/members/repository";
 import { profileView } from "@/modules/members/views";
 import { redeemCode } from "./codes";
@@ -73,7 +73,7 @@ export async function signUpWithPassword(
   origin: string,
 ): Promise<SignedIn> {
   const passwordHash = await hash(password);
-  return context.db.transaction(async (tx) =>
+  return inTransaction(context.db, async (tx) =>
     admit(tx, context, await createAccount(tx, { ...member, passwordHash }), origin),
   );
 }
@@ -84,7 +84,7 @@ export async function signInWithPassword(
   origin: string,
 ): Promise<SignedIn> {
   const { memberId, passwordHash } = (await checkPassword(context, attempt)).credentials;
-  return context.db.transaction(async (tx) => {
+  return inTransaction(context.db, async (tx) => {
     // The password may have been ended while it was being checked.
     if ((await requireAccount(tx, memberId)).credentials.passwordHash !== passwordHash)
       throw wrongPassword();
@@ -100,7 +100,7 @@ export async function signInWithCode(
   await redeemCode(context, email, code, viewer);
   const emailConfirmedAt = new Date();
   let ended: string[] = [];
-  const signedIn = await context.db.transaction(async (tx) => {
+  const signedIn = await inTransaction(context.db, async (tx) => {
     const known = (await findAccount(tx, { email }))?.credentials;
     const memberId = known?.memberId ?? (await createAccount(tx, { email, emailConfirmedAt }));
     const isFirstProof = known?.emailConfirmedAt === null;

@@ -79,7 +79,7 @@ export function tokenCheck({ db, settings }: Context): (accessToken: string) => 
   }
 
   return async (accessToken) => {
-    const viewer = await findViewer(db, sessionIdIn(accessToken));
+    const viewer = await findViewer(db, { sessionId: sessionIdIn(accessToken) });
     if (!viewer) throw sessionEnded();
     return viewer;
   };

@@ -1,42 +1,60 @@
 import { sql } from "drizzle-orm";
-import { listQuery, pack } from "@/core/packing";
+import { given, givenViewer, rowQuery } from "@/core/hot-reads";
+import { pack } from "@/core/packing";
 import { beforeCursor, type TimeCursor } from "@/core/paging";
-import { given } from "@/core/placeholders";
+import { memberVisibleTo } from "@/modules/members/visibility";
 import { posts } from "@/modules/posts/models";
 import { isOnPageAt } from "@/modules/posts/newest-posts";
 import { postQuery } from "@/modules/posts/repository";
-import { postIsPublic, postVisibleTo } from "@/modules/posts/visibility";
+import { authorTallies } from "@/modules/posts/tallies/models";
+import { postVisibleTo } from "@/modules/posts/visibility";
 
-interface FlagRow {
-  placeId: string;
-  posts: number;
-  privatePosts: number;
-  postId: string | null;
+/** Lists of one length. For thousands of flags, a list for each would cost three times as much. */
+interface FlagLists {
+  placeIds: string[];
+  posts: number[];
+  privatePosts: number[];
+  postIds: (string | null)[];
 }
 
-const MOST_POST_IDS = 300;
+/** A flag names its only post if that is among this many of the newest. */
+const NAMED_POSTS = sql.raw("300");
 
 const authorId = given("authorId", "uuid");
 const isFootprint = sql`${posts.authorId} = ${authorId} and ${posts.status} = 'published'`;
 
-const tally = sql`(
-  select place_id, count(*) as posts, count(*) filter (where not ${postIsPublic}) as private_posts,
-    case when count(*) = 1 then (array_agg(id))[1] end as only_post,
-    row_number() over (order by case when count(*) = 1 then max(created_at) end desc nulls last) as recency
-  from ${posts}
-  where ${isFootprint} and place_id is not null and ${postVisibleTo(sql.placeholder("viewerId"), authorId)}
-  group by place_id
-) tally`;
+const unfinishedPosts = sql`(
+  select count(*) from ${posts}
+  where ${posts.authorId} = ${authorId} and ${posts.placeId} = ${authorTallies.placeId} and ${posts.status} <> 'published'
+)`;
+
+// It agrees with `postVisibleTo`, and reads only the newest posts.
+const flags = sql`(
+  select *, public_posts + private_posts as posts from (
+    select place_id, public_posts,
+      case when other_posts > 0 and author_id = ${givenViewer} then other_posts - ${unfinishedPosts} else 0 end as private_posts
+    from ${authorTallies} where author_id = ${authorId} and ${memberVisibleTo(givenViewer, authorId)}
+    order by place_id offset 0
+  ) tallies left join (
+    select distinct on (place_id) * from (
+      select place_id, id as post_id from ${posts}
+      where ${isFootprint} and ${postVisibleTo(givenViewer, authorId)}
+      order by created_at desc limit (select ${NAMED_POSTS})
+    ) newest order by place_id
+  ) named using (place_id)
+  where public_posts + private_posts > 0 order by place_id
+) flags`;
 
 /** In the order of their ids, which keeps neighbours together and so compresses best. */
-export const findFlags = listQuery<{ authorId: string; viewerId: string }, FlagRow>(
+export const findFlags = rowQuery<{ authorId: string; viewerId: string }, FlagLists>(
   "flags",
   pack({
-    placeId: sql<string>`place_id`,
-    posts: sql<number>`posts`,
-    privatePosts: sql<number>`private_posts`,
-    postId: sql<string | null>`case when recency <= ${MOST_POST_IDS} then only_post end`,
-  }).allFrom(sql`${tally} order by place_id`),
+    placeIds: sql<string[]>`json_agg(place_id)`,
+    posts: sql<number[]>`json_agg(posts)`,
+    privatePosts: sql<number[]>`json_agg(private_posts)`,
+    postIds: sql<(string | null)[]>`json_agg(case when posts = 1 then post_id end)`,
+  }).from(sql`${flags} having count(*) > 0`),
+  1,
 );
 
 export const findPageAtFlags = postQuery<TimeCursor & { authorId: string; placeIds: string[] }>(

@@ -15,12 +15,10 @@ import { postPage } from "@/modules/posts/views";
 import { findFlags, findPageAtFlags } from "./repository";
 
 async function flagsOf(db: Database, authorId: string, viewerId: string): Promise<Flag[]> {
-  const rows = await findFlags(db, { authorId, viewerId });
-  const places = await placesWithIds(
-    db,
-    rows.map(({ placeId }) => placeId),
-  );
-  return rows.map(({ placeId, posts, privatePosts, postId }, index) => {
+  const found = await findFlags(db, { authorId, viewerId });
+  if (!found) return [];
+  const places = await placesWithIds(db, found.placeIds);
+  return found.placeIds.map((placeId, index) => {
     const place = places[index];
     if (!place) throw new Error("A post's place is missing");
     const { name, lat, lng, countryCode, town } = place;
@@ -31,9 +29,9 @@ async function flagsOf(db: Database, authorId: string, viewerId: string): Promis
       lng,
       countryCode,
       townId: town?.id,
-      posts,
-      privatePosts,
-      postId: postId ?? undefined,
+      posts: found.posts[index] ?? 0,
+      privatePosts: found.privatePosts[index] ?? 0,
+      postId: found.postIds[index] ?? undefined,
     };
   });
 }

@@ -11,8 +11,8 @@ import {
   markClaimed,
   releaseUploads,
   updateItem,
-  type ItemRow,
   type NewItemRow,
+  type StoredFile,
 } from "./repository";
 
 /** The post or travelogue that items belong to. */
@@ -103,7 +103,7 @@ export async function setHeldItems(
 /** Where one copy of an item lies. The caller has already judged who may look. */
 export function itemFile(
   { storage }: Context,
-  item: Pick<ItemRow, "type" | "storageKey"> | undefined,
+  item: StoredFile | undefined,
   name: Rendition,
 ): string {
   if (!item?.storageKey || name === (item.type === "photo" ? "video.mp4" : "full.jpg"))

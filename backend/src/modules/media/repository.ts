@@ -85,6 +85,13 @@ export async function deleteItems(db: Queries, ids: string[]): Promise<void> {
   await db.delete(mediaItems).where(inArray(mediaItems.id, ids));
 }
 
+export type StoredFile = Pick<ItemRow, "type" | "storageKey">;
+
+export const storedFile: Packed<StoredFile> = pack({
+  type: mediaItems.type,
+  storageKey: mediaItems.storageKey,
+});
+
 export interface ShownItem extends Pick<
   ItemRow,
   "id" | "type" | "width" | "height" | "thumbhash" | "durationMs"

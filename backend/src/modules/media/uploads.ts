@@ -7,6 +7,7 @@ import { pipeline } from "node:stream/promises";
 import { Refusal } from "@wayflag/contract/errors";
 import { pictureFormatOf, SIGNATURE_BYTES, videoFormatOf } from "@wayflag/contract/file-format";
 import type { Context } from "@/core/context";
+import { inTransaction } from "@/core/database";
 import { newStorageKey } from "@/core/storage";
 import type { Picture } from "./photos";
 import { deleteExpiredUploads, insertUpload, type UploadRow } from "./repository";
@@ -63,7 +64,7 @@ export function receiveUpload(context: Context, ownerId: string, file: Readable)
 export async function sweepUploads({ db, storage }: Context): Promise<void> {
   let swept: number;
   do {
-    swept = await db.transaction(async (tx) => {
+    swept = await inTransaction(db, async (tx) => {
       const keys = await deleteExpiredUploads(tx, SWEEP_BATCH);
       await Promise.all(keys.map((key) => storage.remove(key)));
       return keys.length;

@@ -1,7 +1,9 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { LockStrength } from "drizzle-orm/pg-core";
 import { notFound } from "@wayflag/contract/errors";
 import { perDatabase, type Database, type Queries } from "@/core/database";
+import { given, givenViewer, rowQuery } from "@/core/hot-reads";
+import { pack, type Packed } from "@/core/packing";
 import { members } from "./models";
 import { memberVisibleTo } from "./visibility";
 
@@ -13,6 +15,10 @@ export const bylineColumns = {
   avatarKey: members.avatarKey,
 };
 export type BylineRow = Pick<MemberRow, keyof typeof bylineColumns>;
+
+export function bylineOf(memberId: SQLWrapper): Packed<BylineRow> {
+  return pack(bylineColumns).from(sql`${members} where ${members.id} = ${memberId}`);
+}
 
 export async function insertMember(
   db: Queries,
@@ -34,40 +40,52 @@ export async function updateMember(
   return row;
 }
 
-const visibleMember = perDatabase((db) =>
-  db
-    .select()
-    .from(members)
-    .where(
-      and(
-        eq(members.id, sql.placeholder("id")),
-        memberVisibleTo(sql.placeholder("viewerId"), members.id),
-      ),
-    )
-    .prepare("visible_member"),
+const visibleMember = rowQuery<{ id: string; viewerId: string | null }, MemberRow>(
+  "visible_member",
+  pack(getTableColumns(members)).from(
+    sql`${members} where ${members.id} = ${given("id", "uuid")} and ${memberVisibleTo(givenViewer, members.id)}`,
+  ),
 );
 
-export async function findVisibleMember(
+export function findVisibleMember(
   db: Database,
   id: string,
   viewerId: string | null,
 ): Promise<MemberRow | undefined> {
-  const [row] = await visibleMember(db).execute({ id, viewerId });
-  return row;
+  return visibleMember(db, { id, viewerId });
 }
 
-/** True if the viewer may see the member, who then can't be deleted until the transaction ends. */
+/**
+ * A condition that holds the writer until the transaction ends. PostgreSQL settles it before it
+ * locks the statement's own rows, and a deletion takes members and posts in that order too.
+ */
+export function isHeldWriter(id: SQLWrapper): SQL {
+  return sql`exists (select from ${members} writer where writer.id = ${id}::uuid for key share)`;
+}
+
+const heldPair = perDatabase((tx: Queries) => {
+  const writerId = sql.placeholder("writerId");
+  return tx
+    .select({ id: members.id })
+    .from(members)
+    .where(
+      and(
+        isHeldWriter(writerId),
+        eq(members.id, sql.placeholder("id")),
+        memberVisibleTo(writerId, members.id),
+      ),
+    )
+    .for("key share")
+    .prepare("hold_visible_member");
+});
+
+/** True if the writer may see the member. Neither can then be deleted until the transaction ends. */
 export async function holdVisibleMember(
   tx: Queries,
   id: string,
-  viewerId: string,
+  writerId: string,
 ): Promise<boolean> {
-  const rows = await tx
-    .select({ id: members.id })
-    .from(members)
-    .where(and(eq(members.id, id), memberVisibleTo(viewerId, members.id)))
-    .for("key share");
-  return rows.length > 0;
+  return (await heldPair(tx).execute({ id, writerId })).length > 0;
 }
 
 /** Holds the member until the transaction ends, or refuses if there is none. */
@@ -79,11 +97,6 @@ export async function lockMember(
   const [row] = await tx.select().from(members).where(eq(members.id, id)).for(strength);
   if (!row) throw notFound("member");
   return row;
-}
-
-/** Comes before a member's write locks a post: their deletion takes the two in that order too. */
-export async function holdWriter(tx: Queries, id: string): Promise<void> {
-  await lockMember(tx, id, "key share");
 }
 
 /** Every row with a `memberReference` goes too. */

@@ -1,7 +1,7 @@
 import { notFound, Refusal } from "@wayflag/contract/errors";
 import type { Profile, SharedProfile } from "@wayflag/contract/members";
 import type { Caller, Context } from "@/core/context";
-import type { Queries } from "@/core/database";
+import { inTransaction, type Queries } from "@/core/database";
 import { itemFile } from "@/modules/media/items";
 import { markClaimed, releaseUploads } from "@/modules/media/repository";
 import { sweepUploads } from "@/modules/media/uploads";
@@ -43,7 +43,9 @@ export async function changeProfile(
   changes: ProfileChanges,
   { viewer, origin }: Caller,
 ): Promise<Profile> {
-  const member = await context.db.transaction((tx) => writeProfile(tx, viewer.memberId, changes));
+  const member = await inTransaction(context.db, (tx) =>
+    writeProfile(tx, viewer.memberId, changes),
+  );
   if (changes.avatarKey !== undefined) await sweepUploads(context);
   return profileView(member, origin);
 }

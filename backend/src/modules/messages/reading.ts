@@ -3,12 +3,7 @@ import type { Conversation, Inbox, Message } from "@wayflag/contract/messages";
 import type { Caller, Context, Viewer } from "@/core/context";
 import { pageOf, timeCursor, type Page } from "@/core/paging";
 import { findVisibleMember } from "@/modules/members/repository";
-import {
-  findConversationPage,
-  findInboxTotals,
-  findMessagePage,
-  findParticipants,
-} from "./repository";
+import { findConversationPage, findInbox, findMessagePage, findParticipants } from "./repository";
 import { conversationView, messageView } from "./views";
 
 export async function readConversations(
@@ -55,6 +50,5 @@ export async function readMessages(
 }
 
 export async function readInbox({ db }: Context, { memberId }: Viewer): Promise<Inbox> {
-  const { unreadCount, lastMessageAt } = await findInboxTotals(db, { viewerId: memberId });
-  return { unreadCount, lastMessageAt: lastMessageAt?.toISOString() ?? null };
+  return (await findInbox(db, { viewerId: memberId })) ?? { unreadCount: 0, lastMessageAt: null };
 }

@@ -1,8 +1,10 @@
-import { and, eq, getTableColumns, gt, max, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, gt, sql } from "drizzle-orm";
+import type { Inbox } from "@wayflag/contract/messages";
 import { perDatabase, type Database, type Queries } from "@/core/database";
+import { given, givenViewer, listQuery, rowQuery } from "@/core/hot-reads";
+import { isoTime, pack } from "@/core/packing";
 import { beforeCursor, newestPage, UNSEEN_LIMIT, type TimeCursor } from "@/core/paging";
-import { members } from "@/modules/members/models";
-import { bylineColumns, type BylineRow } from "@/modules/members/repository";
+import { bylineOf, type BylineRow } from "@/modules/members/repository";
 import { memberVisibleTo } from "@/modules/members/visibility";
 import { conversations, messages, participants } from "./models";
 
@@ -14,51 +16,60 @@ export interface ShownConversation extends ParticipantRow {
   lastMessage: MessageRow;
 }
 
-const viewerId = sql.placeholder("viewerId");
 const viewersSide = and(
-  eq(participants.memberId, viewerId),
-  memberVisibleTo(viewerId, participants.peerId),
+  eq(participants.memberId, givenViewer),
+  memberVisibleTo(givenViewer, participants.peerId),
 );
 
 function pairOf(one: string, other: string): Record<"firstId" | "secondId", string> {
   return one < other ? { firstId: one, secondId: other } : { firstId: other, secondId: one };
 }
 
+const [senderId, recipientId] = ["senderId", "recipientId"].map(
+  (name) => sql`${sql.placeholder(name)}::uuid`,
+);
+
+const appended = perDatabase((tx: Queries) =>
+  tx
+    .with(
+      tx.$with("opened", {}).as(sql`
+        insert into ${conversations} (first_id, second_id)
+        values (${sql.placeholder("firstId")}, ${sql.placeholder("secondId")})
+        on conflict (first_id, second_id) do update
+        set last_message_at = greatest(now(), conversations.last_message_at + interval '1 ms')
+        returning id, last_message_at as sent_at`),
+      tx.$with("sent", {}).as(sql`
+        insert into ${messages} (id, conversation_id, sender_id, recipient_id, text, post_id, sent_at)
+        select ${sql.placeholder("id")}, id, ${senderId}, ${recipientId},
+          ${sql.placeholder("text")}, ${sql.placeholder("postId")}, sent_at
+        from opened`),
+    )
+    .insert(participants)
+    .select(
+      sql`select id, ${senderId}, ${recipientId}, sent_at, 0 from opened
+        union all select id, ${recipientId}, ${senderId}, sent_at, 1 from opened`,
+    )
+    .onConflictDoUpdate({
+      target: [participants.conversationId, participants.memberId],
+      set: {
+        lastMessageAt: sql`excluded.last_message_at`,
+        unreadCount: sql`${participants.unreadCount} + excluded.unread_count`,
+      },
+    })
+    .returning()
+    .prepare("append_message"),
+);
+
 /**
  * Gives both sides as they then are. The conversation's row makes its messages take turns, and
  * each gets a later time than the last, so a cursor never steps over one.
  */
-export async function appendMessage(
+export function appendMessage(
   tx: Queries,
   message: Omit<typeof messages.$inferInsert, "conversationId" | "sentAt">,
 ): Promise<ParticipantRow[]> {
-  const { senderId, recipientId } = message;
-  const opened = await tx
-    .insert(conversations)
-    .values(pairOf(senderId, recipientId))
-    .onConflictDoUpdate({
-      target: [conversations.firstId, conversations.secondId],
-      set: {
-        lastMessageAt: sql`greatest(now(), ${conversations.lastMessageAt} + interval '1 ms')`,
-      },
-    })
-    .returning({ conversationId: conversations.id, lastMessageAt: conversations.lastMessageAt });
-  const [conversation] = opened;
-  if (!conversation) throw new Error("The upsert gave no conversation");
-
-  const { conversationId, lastMessageAt } = conversation;
-  await tx.insert(messages).values({ ...message, conversationId, sentAt: lastMessageAt });
-  return tx
-    .insert(participants)
-    .values([
-      { ...conversation, memberId: senderId, peerId: recipientId, unreadCount: 0 },
-      { ...conversation, memberId: recipientId, peerId: senderId, unreadCount: 1 },
-    ])
-    .onConflictDoUpdate({
-      target: [participants.conversationId, participants.memberId],
-      set: { lastMessageAt, unreadCount: sql`${participants.unreadCount} + excluded.unread_count` },
-    })
-    .returning();
+  const pair = pairOf(message.senderId, message.recipientId);
+  return appended(tx).execute({ text: null, postId: null, ...message, ...pair });
 }
 
 export async function findMessage(db: Queries, id: string): Promise<MessageRow | undefined> {
@@ -117,77 +128,49 @@ export async function deleteMessageRow(tx: Queries, id: string): Promise<Message
   return row;
 }
 
-const conversationOfPair = perDatabase((db) =>
-  db
-    .select({ id: conversations.id })
-    .from(conversations)
-    .where(
-      and(
-        eq(conversations.firstId, sql.placeholder("firstId")),
-        eq(conversations.secondId, sql.placeholder("secondId")),
-      ),
+const wholeMessage = pack(getTableColumns(messages));
+const bySending = { createdAt: messages.sentAt, id: messages.id };
+
+const messagePage = listQuery<TimeCursor & ReturnType<typeof pairOf>, MessageRow>(
+  "message_page",
+  wholeMessage
+    .allFrom(
+      sql`${messages} where ${messages.conversationId} = ${conversations.id} and ${beforeCursor(bySending)}
+        order by ${newestPage(bySending, UNSEEN_LIMIT)}`,
     )
-    .prepare("conversation_of_pair"),
+    .from(
+      sql`${conversations} where first_id = ${given("firstId", "uuid")} and second_id = ${given("secondId", "uuid")}`,
+    ),
 );
 
-const messagePage = perDatabase((db) => {
-  const order = { createdAt: messages.sentAt, id: messages.id };
-  return db
-    .select()
-    .from(messages)
-    .where(and(eq(messages.conversationId, sql.placeholder("id")), beforeCursor(order)))
-    .orderBy(newestPage(order, UNSEEN_LIMIT))
-    .prepare("message_page");
-});
-
-export async function findMessagePage(
+export function findMessagePage(
   db: Database,
   between: [string, string],
   cursor: TimeCursor,
 ): Promise<MessageRow[]> {
-  const [conversation] = await conversationOfPair(db).execute(pairOf(...between));
-  return conversation ? messagePage(db).execute({ ...conversation, ...cursor }) : [];
+  return messagePage(db, { ...pairOf(...between), ...cursor });
 }
 
-const conversationPage = perDatabase((db) => {
-  const order = { createdAt: participants.lastMessageAt, id: participants.conversationId };
-  const latestId = sql`(
-    select latest.id from messages latest
-    where latest.conversation_id = ${participants.conversationId}
-    order by latest.sent_at desc limit 1
-  )`;
-  return db
-    .select({ ...getTableColumns(participants), peer: bylineColumns, lastMessage: messages })
-    .from(participants)
-    .innerJoin(members, eq(members.id, participants.peerId))
-    .innerJoin(messages, eq(messages.id, latestId))
-    .where(and(viewersSide, beforeCursor(order)))
-    .orderBy(newestPage(order, UNSEEN_LIMIT))
-    .prepare("conversation_page");
-});
+const byLastMessage = { createdAt: participants.lastMessageAt, id: participants.conversationId };
 
-export function findConversationPage(
-  db: Database,
-  values: TimeCursor & { viewerId: string },
-): Promise<ShownConversation[]> {
-  return conversationPage(db).execute(values);
-}
-
-const inboxTotals = perDatabase((db) =>
-  db
-    .select({
-      unreadCount: sql<number>`coalesce(sum(${participants.unreadCount}), 0)::int`,
-      lastMessageAt: max(participants.lastMessageAt),
-    })
-    .from(participants)
-    .where(viewersSide)
-    .prepare("inbox_totals"),
+export const findConversationPage = listQuery<TimeCursor & { viewerId: string }, ShownConversation>(
+  "conversation_page",
+  pack({
+    ...getTableColumns(participants),
+    peer: bylineOf(participants.peerId),
+    lastMessage: wholeMessage.from(sql`
+      ${messages} where ${messages.conversationId} = ${participants.conversationId}
+      order by ${messages.sentAt} desc limit 1`),
+  }).allFrom(sql`
+    ${participants} where ${viewersSide} and ${beforeCursor(byLastMessage)}
+      and exists (select from ${messages} where ${messages.conversationId} = ${participants.conversationId})
+    order by ${newestPage(byLastMessage, UNSEEN_LIMIT)}`),
 );
 
-export async function findInboxTotals(
-  db: Database,
-  values: { viewerId: string },
-): Promise<{ unreadCount: number; lastMessageAt: Date | null }> {
-  const [totals = { unreadCount: 0, lastMessageAt: null }] = await inboxTotals(db).execute(values);
-  return totals;
-}
+export const findInbox = rowQuery<{ viewerId: string }, Inbox>(
+  "inbox",
+  pack({
+    unreadCount: sql<number>`sum(${participants.unreadCount})`,
+    lastMessageAt: sql<string>`max(${isoTime(participants.lastMessageAt)})`,
+  }).from(sql`${participants} where ${viewersSide} having count(*) > 0`),
+);

@@ -1,9 +1,9 @@
 import { notFound, Refusal } from "@wayflag/contract/errors";
 import type { Message, NewMessage } from "@wayflag/contract/messages";
 import type { Context, Viewer } from "@/core/context";
-import type { Queries } from "@/core/database";
+import { inTransaction, type Queries } from "@/core/database";
 import { createOnce } from "@/core/repeatable-writes";
-import { holdVisibleMember, holdWriter } from "@/modules/members/repository";
+import { holdVisibleMember } from "@/modules/members/repository";
 import { lockVisiblePost } from "@/modules/posts/repository";
 import { requirePeer } from "./reading";
 import {
@@ -38,7 +38,6 @@ export async function deliver(
       kind: "message",
       ownerId: senderId,
       async create(tx) {
-        await holdWriter(tx, senderId);
         if (!(await holdVisibleMember(tx, recipientId, senderId))) throw notFound("member");
         if (postId && !(await lockVisiblePost(tx, postId, senderId))) throw notFound("post");
         sides = await appendMessage(tx, { ...input, senderId });
@@ -60,7 +59,7 @@ export async function markReadThrough(
   await requirePeer(context, { conversationId }, viewer);
   const message = await findMessage(context.db, messageId);
   if (message?.conversationId !== conversationId) throw notFound("message");
-  const changed = await context.db.transaction(async (tx) => {
+  const changed = await inTransaction(context.db, async (tx) => {
     const floor = await countReceivedAfter(tx, message, memberId);
     return lowerUnread(tx, { conversationId, memberId }, { floor });
   });

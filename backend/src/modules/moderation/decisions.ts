@@ -1,7 +1,7 @@
 import { notFound, Refusal } from "@wayflag/contract/errors";
 import type { Decision, Verdict } from "@wayflag/contract/moderation";
 import type { Caller, Context, Viewer } from "@/core/context";
-import type { Queries } from "@/core/database";
+import { inTransaction, type Queries } from "@/core/database";
 import { timeCursor, timePageOf, type Page } from "@/core/paging";
 import { deleteMemberSessions } from "@/modules/auth/repository";
 import { sweepUploads } from "@/modules/media/uploads";
@@ -27,7 +27,7 @@ export async function decide(
 ): Promise<void> {
   await requireModerator(context.db, viewer);
   const moderatorId = viewer.memberId;
-  const afterCommit = await context.db.transaction(async (tx) => {
+  const afterCommit = await inTransaction(context.db, async (tx) => {
     const report = await closeReports(tx, reportId, moderatorId);
     if (!report) throw notFound("report");
     const { kind, reason, authorId, targetId } = report;
@@ -41,7 +41,7 @@ export async function decide(
 
 export async function reinstate({ db }: Context, id: string, viewer: Viewer): Promise<void> {
   await requireModerator(db, viewer);
-  await db.transaction(async (tx) => {
+  await inTransaction(db, async (tx) => {
     if (!(await lockMember(tx, id)).suspendedAt) return;
     await updateMember(tx, id, { suspendedAt: null });
     await insertDecision(tx, {

@@ -94,7 +94,7 @@ const travelogue: Reportable = {
       .from(travelogues)
       .where(and(eq(travelogues.id, id), or(travelogueVisibleTo(viewerId), byLink)));
     if (!row) return undefined;
-    const blocks = await findBlocks(db, id, null);
+    const blocks = await findBlocks(db, { id, viewerId: null });
     return {
       authorId: row.authorId,
       text: paragraphs(row.title, ...blocks.map(({ text }) => text)),

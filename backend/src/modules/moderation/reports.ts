@@ -32,7 +32,10 @@ export async function readReports(
   { viewer, origin }: Caller,
 ): Promise<Page<Report[]>> {
   await requireModerator(context.db, viewer);
-  const rows = await findReportPage(context.db, viewer.memberId, timeCursor(cursor));
+  const rows = await findReportPage(context.db, {
+    viewerId: viewer.memberId,
+    ...timeCursor(cursor),
+  });
   return timePageOf(rows).with((shown) =>
     shown.map((row) => {
       const pass = issueFilePass(context, viewer, row.id);

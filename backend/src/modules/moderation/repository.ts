@@ -1,17 +1,18 @@
-import { and, eq, getTableColumns, isNull, ne, sql, type SQL } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
+import { and, eq, getTableColumns, isNull, ne, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Queries } from "@/core/database";
+import { givenViewer, listQuery } from "@/core/hot-reads";
+import { pack, type Packed } from "@/core/packing";
 import { beforeCursor, newestPage, type TimeCursor } from "@/core/paging";
 import { mediaItems } from "@/modules/media/models";
 import { shownItem, type ItemRow, type ShownItem } from "@/modules/media/repository";
 import { members } from "@/modules/members/models";
-import { bylineColumns, type BylineRow, type MemberRow } from "@/modules/members/repository";
+import { bylineOf, type BylineRow, type MemberRow } from "@/modules/members/repository";
 import { decisions, reports } from "./models";
 
 export type ReportRow = typeof reports.$inferSelect;
 
 /** No moderator sees or judges a report about themselves. */
-function awaits(moderatorId: string): SQL | undefined {
+function awaits(moderatorId: SQL | string): SQL | undefined {
   return and(isNull(reports.closedAt), ne(reports.authorId, moderatorId));
 }
 
@@ -25,25 +26,21 @@ export async function insertReport(
   await db.insert(reports).values(report).onConflictDoNothing();
 }
 
-export function findReportPage(
-  db: Queries,
-  moderatorId: string,
-  cursor: TimeCursor,
-): Promise<(ReportRow & { author: BylineRow; media: ShownItem[] })[]> {
-  return db
-    .select({
-      ...getTableColumns(reports),
-      author: bylineColumns,
-      media: shownItem(null).allFrom(sql`
-        media_items where ${isReportedItem}
-        order by array_position(reports.media_ids, media_items.id)`).column,
-    })
-    .from(reports)
-    .innerJoin(members, eq(members.id, reports.authorId))
-    .where(and(awaits(moderatorId), beforeCursor(reports)))
-    .orderBy(newestPage(reports))
-    .execute(cursor);
-}
+export const findReportPage = listQuery<
+  TimeCursor & { viewerId: string },
+  ReportRow & { author: BylineRow; media: ShownItem[] }
+>(
+  "report_page",
+  pack({
+    ...getTableColumns(reports),
+    author: bylineOf(reports.authorId),
+    media: shownItem(null).allFrom(sql`
+      media_items where ${isReportedItem}
+      order by array_position(reports.media_ids, media_items.id)`),
+  }).allFrom(
+    sql`${reports} where ${awaits(givenViewer)} and ${beforeCursor(reports)} order by ${newestPage(reports)}`,
+  ),
+);
 
 export async function findReportedItem(
   db: Queries,
@@ -79,17 +76,18 @@ export async function insertDecision(
   await tx.insert(decisions).values(decision);
 }
 
-export function findDecisionPage(
-  db: Queries,
-  cursor: TimeCursor,
-): Promise<(typeof decisions.$inferSelect & Record<"moderator" | "author", MemberRow | null>)[]> {
-  const moderator = alias(members, "moderator");
-  return db
-    .select({ ...getTableColumns(decisions), moderator, author: members })
-    .from(decisions)
-    .leftJoin(moderator, eq(moderator.id, decisions.moderatorId))
-    .leftJoin(members, eq(members.id, decisions.authorId))
-    .where(beforeCursor(decisions))
-    .orderBy(newestPage(decisions))
-    .execute(cursor);
+function memberWith(id: SQLWrapper): Packed<MemberRow | null> {
+  return pack(getTableColumns(members)).from(sql`${members} where ${members.id} = ${id}`);
 }
+
+export const findDecisionPage = listQuery<
+  TimeCursor,
+  typeof decisions.$inferSelect & Record<"moderator" | "author", MemberRow | null>
+>(
+  "decision_page",
+  pack({
+    ...getTableColumns(decisions),
+    moderator: memberWith(decisions.moderatorId),
+    author: memberWith(decisions.authorId),
+  }).allFrom(sql`${decisions} where ${beforeCursor(decisions)} order by ${newestPage(decisions)}`),
+);

@@ -1,109 +1,91 @@
-import { sql } from "drizzle-orm";
-import type { Position } from "@wayflag/contract/geo";
-import { PAGE_FETCH_SIZE, type TimeCursor } from "@/core/paging";
-import { listQuery, pack } from "@/core/packing";
-import { given } from "@/core/placeholders";
+import { sql, type SQL } from "drizzle-orm";
+import type { Database } from "@/core/database";
+import { given, listQuery, rowQuery } from "@/core/hot-reads";
+import { pack } from "@/core/packing";
+import type { TimeCursor } from "@/core/paging";
+import type { Circle } from "@/modules/places/circles";
 import { places } from "@/modules/places/models";
-import { kmFromGivenPosition, placeColumns, type ShownPlace } from "@/modules/places/repository";
+import {
+  idsInCells,
+  isInCircle,
+  kmFromGivenPosition,
+  withTheirSights,
+  type FoundPlace,
+} from "@/modules/places/repository";
 import { isOnPageAt } from "@/modules/posts/newest-posts";
 import { postQuery } from "@/modules/posts/repository";
-import { placeTallies } from "./models";
-import { corrections, isPartOfWhole, visibleTally, type Whole } from "./scope";
+import { placeTallies } from "@/modules/posts/tallies/models";
+import { corrections, visibleTally, wholeCountry, type Whole } from "./scope";
 
-interface Surroundings extends Position, Whole {
+interface CountedPlaces extends Pick<Circle, "cells"> {
   viewerId: string;
-  radiusKm: number;
-  /** Geohash prefixes that cover the circle. */
-  cells: string[];
-  /** Places that belong however far off their centres are. */
-  standingIn: string[];
-  mostListed: number;
-  /** Where the last page ended. */
-  fromKm: number;
-  fromPlaceId: string;
+  placeIds: string[];
 }
 
-interface PlaceAround extends ShownPlace {
-  distanceKm: number;
-  /** Counted only for those that are listed. */
-  postCount: number;
-  isListed: boolean;
-  /** It has posts, and is among the first such places from where the last page ended. */
-  isNext: boolean;
+const placeIds = given("placeIds", "text[]");
+
+const postCounts = rowQuery<CountedPlaces, { placeIds: string[]; posts: number[] }>(
+  "post_counts",
+  pack({ placeIds: sql<string[]>`json_agg(place_id)`, posts: sql<number[]>`json_agg(posts)` })
+    .from(sql`(
+      with tallies as (
+        select place_id, public_posts from ${placeTallies}
+        where place_id = any (${placeIds} || array(${idsInCells(sql`kind = 'unnamed'`)}))
+      ), ${corrections(sql`select place_id from tallies`)}
+      select place_id, ${visibleTally} as posts from tallies offset 0
+    ) counted where posts > 0 having count(*) > 0`),
+);
+
+/** How many posts the viewer may see at each of `placeIds`, and at each unnamed place in the cells, if any. */
+export async function findPostCounts(
+  db: Database,
+  values: CountedPlaces,
+): Promise<Map<string, number>> {
+  const found = await postCounts(db, values);
+  return new Map(found?.placeIds.map((id, index) => [id, found.posts[index] ?? 0]));
 }
 
-/** The first of them may have no posts left after the cursor. */
-const placesPerPage = sql.raw(String(PAGE_FETCH_SIZE + 1));
-const standingIn = given("standingIn", "text[]");
+const hasPosts = (placeId: SQL): SQL =>
+  sql`(select ${visibleTally} from ${placeTallies} where place_id = ${placeId}) > 0`;
 
-const radiusKm = given("radiusKm", "float8");
+const nearest = (condition: SQL): SQL =>
+  sql`(select id from counted where ${condition} limit ${given("most", "int")})`;
 
-const ownPosts = sql`coalesce((select ${visibleTally} from ${placeTallies} where place_id = sorted.id), 0)`;
-
-/** A town's count includes its sights outside the circle. */
-const postsAtSights = sql`(
-  select coalesce(sum((select ${visibleTally} from ${placeTallies} where place_id = sight.id)), 0)::int
-  from ${places} sight where sight.town_id = sorted.id
-)`;
-
-// PostgreSQL works out only the rows that are asked for. So places are sorted first and counted
-// afterwards, and in a great city the counting stops with the page, not at the circle's edge.
-const around = sql`(
-  with inside as (
-    select in_cell.* from unnest(${given("cells", "text[]")}) as cell, lateral (
-      select id, reach is not null as is_known, ${kmFromGivenPosition} as km from ${places}
-      where geohash >= cell and geohash < cell || '~' offset 0
-    ) in_cell
-    where km <= ${radiusKm}
-    union all
-    select * from (
-      select id, reach is not null, ${kmFromGivenPosition} as km from ${places}
-      where id = any (${standingIn}) or ${isPartOfWhole} offset 0
-    ) belonging
-    where km > ${radiusKm}
-  ), ${corrections(sql`
-    select id from inside
-    union all select id from ${places} where town_id = any (array(select id from inside)) and town_id is not null
-  `)}, listable as (
-    select id, km, is_here, own_posts + ${postsAtSights} as post_count from (
-      select *, ${ownPosts} as own_posts
-      from (select *, id = any (${standingIn}) as is_here from inside order by is_here desc, km, id) sorted
-      offset 0
-    ) sorted
-    where is_known or own_posts > 0
-  ), picked as (
-    (select id, km, post_count, true as is_listed from listable where is_here or post_count > 0
-    union all
-    select id, km, 0, true from listable where not is_here and post_count = 0
-    limit ${given("mostListed", "int")})
-    union all
-    (select id, km, 0, false from (
-      select * from inside where (km, id) >= (${given("fromKm", "float8")}, ${given("fromPlaceId", "text")})
-      order by km, id offset 0
-    ) sorted
-    where ${ownPosts} > 0 limit ${placesPerPage})
-  )
-  select id, km, max(post_count) as post_count, bool_or(is_listed) as is_listed, bool_or(not is_listed) as is_next
-  from picked group by km, id
-) around`;
-
-/** Nearest first. An unnamed or retired place is there only if the viewer may see a post at it. */
-export const findPlacesAround = listQuery<Surroundings, PlaceAround>(
-  "places_around",
-  pack({
-    ...placeColumns,
-    distanceKm: sql<number>`around.km`,
-    postCount: sql<number>`around.post_count`,
-    isListed: sql<boolean>`around.is_listed`,
-    isNext: sql<boolean>`around.is_next`,
-  }).allFrom(sql`${around} join ${places} using (id) order by around.km, around.id`),
+/**
+ * A chosen place can hold far more places than are worth fetching. This gives `placeIds`, and of
+ * those in the circle or the country the nearest, the nearest that count a post, and the nearest
+ * with posts of their own from `fromKm` on. It can be slow, so no other call waits for it.
+ */
+export const findNearestWithin = listQuery<
+  CountedPlaces & Circle & Whole & { fromKm: number; most: number },
+  FoundPlace
+>(
+  "nearest_within",
+  withTheirSights(sql`
+    with sorted as (
+      select id, ${kmFromGivenPosition} as km from ${places}
+      where id = any (array(${idsInCells(isInCircle)})) or country_code = ${wholeCountry}
+      order by km, id
+    ), ${corrections(sql`
+      select id from sorted
+      union all select id from ${places} where town_id in (select id from sorted) and town_id is not null
+    `)}, counted as (
+      select *, ${hasPosts(sql`id`)} as has_posts from sorted
+    )
+    ${nearest(sql`true`)}
+    union all ${nearest(sql`has_posts or exists (
+      select from ${places} sight where town_id = counted.id and ${hasPosts(sql`sight.id`)} offset 0
+    )`)}
+    union all ${nearest(sql`has_posts and km >= ${given("fromKm", "float8")}`)}
+    union all select unnest(${placeIds})`),
+  1,
 );
 
 /** One page, filled from `placeIds` in turn. The cursor's time applies to `fromPlaceId` alone. */
 export const findPostsInTurn = postQuery<TimeCursor & { placeIds: string[]; fromPlaceId: string }>(
   "nearby_page",
   isOnPageAt({
-    placeIds: given("placeIds", "text[]"),
+    placeIds,
     where: sql`(created_at, id) < (
       case when place = ${given("fromPlaceId", "text")} then ${given("beforeTime", "timestamptz")} else 'infinity' end,
       ${given("beforeId", "uuid")}

@@ -1,11 +1,11 @@
 import { sql, type SQL } from "drizzle-orm";
-import { given } from "@/core/placeholders";
+import { given, givenViewer as viewerId } from "@/core/hot-reads";
 import { blockedEitherWay, isSuspended } from "@/modules/members/visibility";
 import { places } from "@/modules/places/models";
 import type { ShownPlace } from "@/modules/places/repository";
-import { authorTallies } from "./models";
+import { authorTallies } from "@/modules/posts/tallies/models";
 
-/** Values for the placeholders of `isPartOfWhole`. */
+/** A place with all that belongs to it: a town's sights, or everything in a country. */
 export type Whole = Record<"wholeId" | "wholeCountry", string | null>;
 
 export function wholeOf(place: ShownPlace | undefined): Whole {
@@ -15,16 +15,17 @@ export function wholeOf(place: ShownPlace | undefined): Whole {
   };
 }
 
+export function isPartOf(whole: ShownPlace, place: ShownPlace): boolean {
+  return whole.kind === "country"
+    ? place.countryCode === whole.countryCode
+    : place.townId === whole.id;
+}
+
+export const wholeCountry: SQL = given("wholeCountry", "text");
+
 export const isWholeOrItsSight: SQL = sql`(
   ${places.id} = ${given("wholeId", "text")} or ${places.townId} = ${given("wholeId", "text")}
 )`;
-
-/** True for a place itself, for a town's sights, and for everything in a country. */
-export const isPartOfWhole: SQL = sql`(
-  ${isWholeOrItsSight} or ${places.countryCode} = ${given("wholeCountry", "text")}
-)`;
-
-const viewerId = given("viewerId", "uuid");
 
 /**
  * For a `with` clause: by how much the viewer's count differs from the tally, at each of the places

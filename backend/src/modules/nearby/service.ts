@@ -2,16 +2,20 @@ import { z } from "zod";
 import type { getNearby, Nearby } from "@wayflag/contract/nearby";
 import { placeId } from "@wayflag/contract/places";
 import type { Caller, Context } from "@/core/context";
-import { pageOf, readCursor, timeCursor, type Page, type TimeCursor } from "@/core/paging";
-import { coverCircle } from "@/modules/places/circles";
-import { placesAt } from "@/modules/places/service";
+import {
+  PAGE_FETCH_SIZE,
+  pageOf,
+  readCursor,
+  timeCursor,
+  type Page,
+  type TimeCursor,
+} from "@/core/paging";
 import { placeView } from "@/modules/places/views";
 import { postView } from "@/modules/posts/views";
+import { countNeighbours, type CountedNeighbour } from "./counting";
 import { requirePlace } from "./place-page/service";
-import { findPlacesAround, findPostsInTurn } from "./repository";
-import { wholeOf } from "./scope";
-
-const MOST_PLACES = 40;
+import { findPostsInTurn } from "./repository";
+import { MOST_LISTED, nearerFirst, surroundingsOf } from "./surroundings";
 
 const sortKey = z.tuple([
   z.number().min(0),
@@ -28,54 +32,57 @@ function startOfPage(cursor?: string): TimeCursor & { fromKm: number; fromPlaceI
 
 const toMetre = (km: number): number => Math.round(km * 1000) / 1000;
 
+/** Where there are too many, the place at the centre stays, and then those with posts. */
+function listed(neighbours: CountedNeighbour[]): CountedNeighbour[] {
+  return [
+    ...neighbours.filter(({ isHere }) => isHere),
+    ...neighbours.filter(({ isHere, postCount }) => !isHere && postCount > 0),
+    ...neighbours.filter(({ isHere, postCount }) => !isHere && postCount === 0),
+  ]
+    .slice(0, MOST_LISTED)
+    .sort(nearerFirst);
+}
+
 export async function readNearby(
   context: Context,
   input: z.output<typeof getNearby.input>,
   caller: Caller,
 ): Promise<Page<Nearby>> {
   const { db } = context;
-  const centre = { lat: input.lat, lng: input.lng };
-  const page = { ...startOfPage(input.cursor), viewerId: caller.viewer.memberId };
-
-  const chosen = input.placeId ? await requirePlace(db, input.placeId) : undefined;
-  const here = chosen ?? (await placesAt(db, centre))[0];
-  // The radius counts from the edge of a chosen park or island.
-  const radiusKm = input.radiusKm + (chosen?.radiusKm ?? 0);
-  const around = await findPlacesAround(db, {
-    ...page,
-    ...centre,
-    ...wholeOf(chosen),
-    radiusKm,
-    cells: coverCircle(centre, radiusKm),
-    standingIn: [here?.id, here?.townId].flatMap((id) => id ?? []),
-    mostListed: input.cursor ? 0 : MOST_PLACES,
+  const page = { viewerId: caller.viewer.memberId, ...startOfPage(input.cursor) };
+  const { viewerId, fromKm, fromPlaceId } = page;
+  const surroundings = await surroundingsOf(db, {
+    centre: { lat: input.lat, lng: input.lng },
+    radiusKm: input.radiusKm,
+    chosen: input.placeId ? await requirePlace(db, input.placeId) : undefined,
+    viewerId,
+    fromKm,
   });
+  const { here } = surroundings;
+  const neighbours = await countNeighbours(db, surroundings, viewerId);
 
-  const next = around.filter(({ isNext }) => isNext);
-  const placeIds = next.map(({ id }) => id);
-  const found = next.length > 0 ? await findPostsInTurn(db, { ...page, placeIds }) : [];
+  const from = { km: fromKm, place: { id: fromPlaceId } };
+  const next = neighbours
+    .filter(({ ownPosts }) => ownPosts > 0)
+    .filter((neighbour) => neighbour.place.id === fromPlaceId || nearerFirst(from, neighbour) < 0)
+    // The first of them may have no posts left after the cursor.
+    .slice(0, PAGE_FETCH_SIZE + 1);
+  const placeIds = next.map(({ place }) => place.id);
+  const found = next.length > 0 ? await findPostsInTurn(db, { placeIds, ...page }) : [];
   const inOrder = [];
-  for (const place of next) {
-    for (const post of found) if (post.place?.id === place.id) inOrder.push({ post, place });
+  for (const { place, km } of next) {
+    for (const post of found) if (post.place?.id === place.id) inOrder.push({ post, place, km });
   }
 
-  return pageOf(inOrder, ({ post, place }) => [
-    place.distanceKm,
-    place.id,
-    post.createdAt,
-    post.id,
-  ]).with((shown) => ({
-    here: here && here.kind !== "unnamed" ? placeView(here) : null,
-    places: around
-      .filter(({ isListed }) => isListed)
-      .map((place) =>
-        Object.assign(placeView(place), {
-          postCount: place.postCount,
-          distanceKm: toMetre(place.distanceKm),
-        }),
+  return pageOf(inOrder, ({ post, place, km }) => [km, place.id, post.createdAt, post.id]).with(
+    (shown) => ({
+      here: here && here.kind !== "unnamed" ? placeView(here) : null,
+      places: (input.cursor ? [] : listed(neighbours)).map(({ place, postCount, km }) =>
+        Object.assign(placeView(place), { postCount, distanceKm: toMetre(km) }),
       ),
-    posts: shown.map(({ post, place }) =>
-      Object.assign(postView(context, post, caller), { distanceKm: toMetre(place.distanceKm) }),
-    ),
-  }));
+      posts: shown.map(({ post, km }) =>
+        Object.assign(postView(context, post, caller), { distanceKm: toMetre(km) }),
+      ),
+    }),
+  );
 }

@@ -4,7 +4,13 @@ import { EARTH_RADIUS_KM, type Position } from "@wayflag/contract/geo";
 const MOST_CELLS = 32;
 const DEGREES = 180 / Math.PI;
 
-type Bounds = Record<"south" | "north" | "west" | "east", number>;
+export type Bounds = Record<"south" | "north" | "west" | "east", number>;
+
+export interface Circle extends Position {
+  radiusKm: number;
+  /** Geohash prefixes whose cells together hold the whole circle, also across 180° and the poles. */
+  cells: string[];
+}
 
 /** West and east run past ±180° where the circle does. Round a pole they span the globe. */
 export function boundsOfCircle({ lat, lng }: Position, radiusKm: number): Bounds {
@@ -17,8 +23,7 @@ export function boundsOfCircle({ lat, lng }: Position, radiusKm: number): Bounds
   return { south, north, west: lng - halfWidth, east: lng + halfWidth };
 }
 
-/** Geohash prefixes whose cells together hold the whole circle, also across 180° and the poles. */
-export function coverCircle(centre: Position, radiusKm: number): string[] {
+function coverCircle(centre: Position, radiusKm: number): string[] {
   const { south, north, west, east } = boundsOfCircle(centre, radiusKm);
 
   for (let length = 5; ; length--) {
@@ -36,4 +41,8 @@ export function coverCircle(centre: Position, radiusKm: number): string[] {
       return geohash.encode((row + 0.5) * height - 90, (column + 0.5) * width - 180, length);
     });
   }
+}
+
+export function circleAround({ lat, lng }: Position, radiusKm: number): Circle {
+  return { lat, lng, radiusKm, cells: coverCircle({ lat, lng }, radiusKm) };
 }

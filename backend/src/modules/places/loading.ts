@@ -7,6 +7,7 @@ import type { Context } from "@/core/context";
 import type { Database } from "@/core/database";
 import { boundsOfCircle } from "./circles";
 import { placeDataset } from "./models";
+import { forgetPlaces } from "./remembered";
 import { indexedNames, qualifiersOf } from "./search/indexing";
 
 /** The place interface: where the world's places come from. An entry point hands one in. */
@@ -100,7 +101,7 @@ async function replaceNames(client: PoolClient, source: PlaceSource): Promise<vo
   );
 }
 
-async function inTransaction(
+async function inBulkTransaction(
   db: Database,
   work: (client: PoolClient) => Promise<void>,
 ): Promise<void> {
@@ -123,7 +124,10 @@ export async function loadPlaces({ db, log }: Context, source: PlaceSource): Pro
 
   await db.delete(placeDataset);
   await Promise.all(
-    [mergePlaces, replaceNames].map((load) => inTransaction(db, (client) => load(client, source))),
+    [mergePlaces, replaceNames].map((load) =>
+      inBulkTransaction(db, (client) => load(client, source)),
+    ),
   );
   await db.insert(placeDataset).values({ version });
+  forgetPlaces(db);
 }

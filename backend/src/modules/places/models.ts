@@ -39,6 +39,9 @@ export const places = pgTable(
   },
   (table) => [
     index("places_by_geohash").on(table.geohash),
+    index("places_unnamed")
+      .on(table.geohash)
+      .where(sql`${table.kind} = 'unnamed'`),
     index("places_by_reach").using("gist", table.reach),
     index("places_by_country").on(table.countryCode),
     index("places_by_town")

@@ -6,7 +6,7 @@ import type { PlaceChoice, PlaceLookup } from "@wayflag/contract/places";
 import type { Queries } from "@/core/database";
 import { countryAt } from "./borders";
 import { rankNames } from "./naming";
-import { findPlace, findReaching, insertPlace, type SizedPlace } from "./repository";
+import { findPlace, findPlaces, findReaching, insertPlace, type SizedPlace } from "./repository";
 import { placeView } from "./views";
 
 const MOST_ALTERNATIVES = 3;
@@ -47,7 +47,7 @@ export async function nameThePosition(db: Queries, at: Position): Promise<PlaceL
 
 /** An unnamed place is worked out from its id, never read: its row would betray a private post. */
 export async function placeWithId(db: Queries, id: string): Promise<SizedPlace | undefined> {
-  if (!id.startsWith("at:")) return findPlace(db, id);
+  if (!id.startsWith("at:")) return findPlace(db, { id });
   const [, lat, lng] = id.split(":").map(Number);
   const { data: spot } = position.safeParse({ lat, lng });
   const unnamed = spot && (await unnamedPlace(spot));
@@ -70,4 +70,19 @@ export async function settlePlace(
     await insertPlace(tx, { ...place, sourceId: id, geohash: cell });
   }
   return id;
+}
+
+/** The same for many choices, with one lookup for all that name a place by its id. */
+export async function settlePlaces(
+  tx: Queries,
+  choices: PlaceChoice[],
+): Promise<(string | null)[]> {
+  const ids = [...new Set(choices.flatMap(({ placeId }) => placeId ?? []))];
+  const settled = new Map<string, string | null>(
+    (await findPlaces(tx, { ids })).map(({ id }) => [id, id]),
+  );
+  const keys = choices.map(({ placeId, placeAt }) => placeId ?? JSON.stringify([placeAt]));
+  for (const [index, key] of keys.entries())
+    if (!settled.has(key)) settled.set(key, await settlePlace(tx, choices[index] ?? {}));
+  return keys.map((key) => settled.get(key) ?? null);
 }

@@ -5,6 +5,7 @@ import type { ShownPlace } from "./repository";
 
 export function placeView(row: ShownPlace): Place {
   const { id, kind, name, region, countryCode, townId, townName } = row;
+  const { lat, lng } = roundPosition(row, 3);
   return {
     id,
     kind,
@@ -12,7 +13,8 @@ export function placeView(row: ShownPlace): Place {
     region,
     countryCode,
     countryName: countryCode && countryName(countryCode),
-    ...roundPosition(row, 3),
+    lat,
+    lng,
     town: townId && townName ? { id: townId, name: townName } : undefined,
   };
 }

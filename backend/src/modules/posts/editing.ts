@@ -2,7 +2,7 @@ import type { z } from "zod";
 import { notFound, Refusal } from "@wayflag/contract/errors";
 import type { editPost, Post } from "@wayflag/contract/posts";
 import type { Caller, Context, Viewer } from "@/core/context";
-import type { Queries } from "@/core/database";
+import { inTransaction, type Queries } from "@/core/database";
 import { admitEdit, spendId } from "@/core/repeatable-writes";
 import { setHeldItems } from "@/modules/media/items";
 import { sweepUploads } from "@/modules/media/uploads";
@@ -26,7 +26,7 @@ export async function changePost(
 ): Promise<Post> {
   const { id, caption, visibility, media } = edit;
   const ownerId = caller.viewer.memberId;
-  await context.db.transaction(async (tx) => {
+  await inTransaction(context.db, async (tx) => {
     const before = await lockOwnPost(tx, id, ownerId);
     const { version } = before;
     if (!(await admitEdit(tx, edit, { kind: "post", ownerId, version }))) return;
@@ -61,6 +61,8 @@ export async function removeOwnPost(
   { memberId }: Viewer,
 ): Promise<void> {
   await spendId(context.db, { id, kind: "post", ownerId: memberId });
-  await context.db.transaction(async (tx) => removePost(tx, await lockOwnPost(tx, id, memberId)));
+  await inTransaction(context.db, async (tx) =>
+    removePost(tx, await lockOwnPost(tx, id, memberId)),
+  );
   await sweepUploads(context);
 }

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { Refusal } from "@wayflag/contract/errors";
 import type { Context } from "@/core/context";
-import type { Queries } from "@/core/database";
+import { inTransaction, type Queries } from "@/core/database";
 import type { Job, JobRun } from "@/core/jobs";
 import { releaseUploads, type ItemRow } from "@/modules/media/repository";
 import { sweepUploads } from "@/modules/media/uploads";
@@ -52,13 +52,13 @@ export const renderVideosJob: Job = {
   async run(context, payload, run) {
     const { postId } = aboutPost.parse(payload);
     const nextVideo = async (): Promise<ItemRow | undefined> =>
-      (await context.db.transaction((tx) => lockWork(tx, postId)))?.videos[0];
+      (await inTransaction(context.db, (tx) => lockWork(tx, postId)))?.videos[0];
 
     for (;;) {
       const item = await nextVideo();
       if (!item) return;
       const outcome = await attemptVideo(context, item, run);
-      await context.db.transaction((tx) => record(tx, postId, item, outcome));
+      await inTransaction(context.db, (tx) => record(tx, postId, item, outcome));
       await sweepUploads(context);
     }
   },

@@ -34,10 +34,12 @@ export const posts = pgTable(
     index("posts_by_author").on(table.authorId, table.createdAt, table.id),
     index("posts_by_place").on(table.placeId, table.createdAt, table.id),
     index("posts_by_country").on(table.countryCode, table.createdAt, table.id),
-    // It holds all that a member's flags are made from.
     index("posts_by_flag")
       .on(table.authorId, table.placeId, table.createdAt, table.id, table.visibility, table.status)
       .where(sql`${table.status} = 'published'`),
+    index("posts_unfinished")
+      .on(table.authorId, table.placeId)
+      .where(sql`${table.status} <> 'published'`),
   ],
 );
 

@@ -1,4 +1,5 @@
 import { sql, type SQL } from "drizzle-orm";
+import { givenViewer } from "@/core/hot-reads";
 import { UNSEEN_LIMIT } from "@/core/paging";
 import { posts } from "./models";
 import { postVisibleTo } from "./visibility";
@@ -18,7 +19,7 @@ export function isOnPageAt({ placeIds, where, firstBy }: Selection): SQL {
   return sql`${posts}.ctid = any (array(
     select address from unnest(${placeIds}) with ordinality as turns (place, turn), lateral (
       select ctid as address, id, created_at from ${posts}
-      where place_id = place and ${where} and (${postVisibleTo(sql.placeholder("viewerId"))}) is true
+      where place_id = place and ${where} and (${postVisibleTo(givenViewer)}) is true
       order by ${newestFirst} ${UNSEEN_LIMIT}
     ) newest
     order by ${firstBy && sql`${firstBy},`} ${newestFirst} ${UNSEEN_LIMIT}

@@ -1,6 +1,7 @@
 import type { z } from "zod";
 import type { Post, publishPost } from "@wayflag/contract/posts";
 import type { Caller, Context } from "@/core/context";
+import { inTransaction } from "@/core/database";
 import { createOnce } from "@/core/repeatable-writes";
 import { setHeldItems } from "@/modules/media/items";
 import { settlePlace } from "@/modules/places/service";
@@ -37,7 +38,7 @@ export async function publish(
   });
   if (post.status !== "failed") return post;
 
-  await context.db.transaction(async (tx) => {
+  await inTransaction(context.db, async (tx) => {
     const row = await lockPost(tx, id);
     if (row?.status === "failed") await restartPost(tx, row);
   });

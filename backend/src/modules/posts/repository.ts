@@ -1,13 +1,17 @@
-import { and, eq, isNotNull, sql, type SQL } from "drizzle-orm";
-import { perDatabase, type Database, type Queries } from "@/core/database";
+import { and, eq, sql, type SQL } from "drizzle-orm";
+import type { Queries } from "@/core/database";
+import { given, givenViewer, listQuery, rowQuery, type HotRead } from "@/core/hot-reads";
 import { beforeCursor, newestPage, UNSEEN_LIMIT, type TimeCursor } from "@/core/paging";
-import { isoTime, listQuery, pack, type Packed } from "@/core/packing";
+import { isoTime, pack, type Packed } from "@/core/packing";
 import { mediaItems } from "@/modules/media/models";
-import { shownItemsOf, type ItemRow, type ShownItem } from "@/modules/media/repository";
-import { members } from "@/modules/members/models";
-import { bylineColumns, type BylineRow } from "@/modules/members/repository";
-import { places } from "@/modules/places/models";
-import { placeColumns, type ShownPlace } from "@/modules/places/repository";
+import {
+  shownItemsOf,
+  storedFile,
+  type ShownItem,
+  type StoredFile,
+} from "@/modules/media/repository";
+import { bylineOf, isHeldWriter, type BylineRow } from "@/modules/members/repository";
+import { shownPlaceOf, type ShownPlace } from "@/modules/places/repository";
 import { likes, posts } from "./models";
 import { postIsPublic, postVisibleTo } from "./visibility";
 
@@ -34,25 +38,18 @@ export interface ShownPost extends Pick<PostRow, keyof typeof postColumns> {
   liked: boolean;
 }
 
-type PostQuery<Values> = (
-  db: Database,
-  values: Values & { viewerId: string | null },
-) => Promise<ShownPost[]>;
-
-const viewerId = sql.placeholder("viewerId");
+const hasGivenId = eq(posts.id, given("id", "uuid"));
 
 const shownPost: Packed<ShownPost> = pack({
   ...postColumns,
   createdAt: isoTime(posts.createdAt),
   editedAt: isoTime(posts.editedAt),
-  author: pack(bylineColumns).from(sql`${members} where ${members.id} = ${posts.authorId}`),
-  place: pack(placeColumns)
-    .from(sql`${places} where ${places.id} = ${posts.placeId}`)
-    .nullUnless(isNotNull(posts.placeId)),
-  media: shownItemsOf(posts.id, viewerId),
+  author: bylineOf(posts.authorId),
+  place: shownPlaceOf(posts.placeId),
+  media: shownItemsOf(posts.id, givenViewer),
   // For `exists`, PostgreSQL would read every like that the viewer has ever given.
   liked: sql<boolean>`${posts.likeCount} > 0 and (
-    select true from ${likes} where ${likes.postId} = ${posts.id} and ${likes.memberId} = ${viewerId}::uuid
+    select true from ${likes} where ${likes.postId} = ${posts.id} and ${likes.memberId} = ${givenViewer}
   ) is true`,
 });
 
@@ -61,15 +58,15 @@ export function postQuery<Values extends object>(
   name: string,
   condition: SQL | undefined,
   limit?: SQL,
-): PostQuery<Values> {
-  const where = and(postVisibleTo(viewerId), condition);
+): HotRead<Values & { viewerId: string | null }, ShownPost[]> {
+  const where = and(postVisibleTo(givenViewer), condition);
   return listQuery(
     name,
     shownPost.allFrom(sql`${posts} where ${where} order by ${newestPage(posts, limit)}`),
   );
 }
 
-export const findPost = postQuery<{ id: string }>("post", eq(posts.id, sql.placeholder("id")));
+export const findPost = postQuery<{ id: string }>("post", hasGivenId);
 
 export const findFeedPage = postQuery<TimeCursor>(
   "feed_page",
@@ -78,32 +75,26 @@ export const findFeedPage = postQuery<TimeCursor>(
 
 export const findAuthorPage = postQuery<TimeCursor & { authorId: string }>(
   "author_page",
-  and(eq(posts.authorId, sql.placeholder("authorId")), beforeCursor(posts)),
+  and(eq(posts.authorId, given("authorId", "uuid")), beforeCursor(posts)),
   UNSEEN_LIMIT,
 );
 
-const visibleItem = perDatabase((db) =>
-  db
-    .select({ type: mediaItems.type, storageKey: mediaItems.storageKey })
-    .from(mediaItems)
-    .innerJoin(posts, eq(posts.id, mediaItems.holderId))
-    .where(
-      and(
-        eq(mediaItems.id, sql.placeholder("mediaId")),
-        eq(posts.id, sql.placeholder("id")),
-        postVisibleTo(viewerId),
-      ),
-    )
-    .prepare("post_item"),
+export const findVisibleItem = rowQuery<
+  { id: string; mediaId: string; viewerId: string | null },
+  StoredFile
+>(
+  "post_item",
+  storedFile.from(sql`
+    ${mediaItems} join ${posts} on ${posts.id} = ${mediaItems.holderId}
+    where ${mediaItems.id} = ${given("mediaId", "uuid")} and ${hasGivenId} and ${postVisibleTo(givenViewer)}`),
 );
 
-export async function findVisibleItem(
-  db: Database,
-  values: { id: string; mediaId: string; viewerId: string | null },
-): Promise<Pick<ItemRow, "type" | "storageKey"> | undefined> {
-  const [item] = await visibleItem(db).execute(values);
-  return item;
-}
+const reactingMember = sql.placeholder("memberId");
+
+/** The post `postId`, if `memberId` may like it or comment on it. */
+export const isOpenToReaction: SQL = sql`(
+  ${isHeldWriter(reactingMember)} and ${posts.id} = ${sql.placeholder("postId")} and ${postVisibleTo(reactingMember)}
+)`;
 
 export async function insertPost(db: Queries, post: typeof posts.$inferInsert): Promise<void> {
   await db.insert(posts).values(post);

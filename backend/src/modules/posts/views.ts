@@ -14,13 +14,21 @@ export function postView(context: Context, row: ShownPost, { viewer, origin }: R
   const isOwn = row.author.id === viewer?.memberId;
   const url = `${origin}${API_BASE}/posts/${row.id}`;
   return {
-    ...row,
+    id: row.id,
     // Only the author learns of an edit that waits for its video, or whose video failed.
     status: isOwn && row.nextMedia ? "uploading" : row.status,
     failureReason: isOwn ? row.failureReason : null,
+    visibility: row.visibility,
+    caption: row.caption,
     author: bylineView(row.author, origin),
     place: row.place && placeView(row.place),
     media: row.media.map((item) => itemView(item, url, pass)),
+    likeCount: row.likeCount,
+    commentCount: row.commentCount,
+    liked: row.liked,
+    version: row.version,
+    createdAt: row.createdAt,
+    editedAt: row.editedAt,
   };
 }
 

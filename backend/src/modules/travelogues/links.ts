@@ -3,6 +3,7 @@ import { notFound } from "@wayflag/contract/errors";
 import type { Rendition } from "@wayflag/contract/media";
 import type { SecretLink, Travelogue } from "@wayflag/contract/travelogues";
 import type { Context, Viewer } from "@/core/context";
+import { inTransaction } from "@/core/database";
 import type { LinkPreview } from "@/http/web-app";
 import { itemFile } from "@/modules/media/items";
 import { bylineView } from "@/modules/members/views";
@@ -16,7 +17,7 @@ export function ensureLink(
   id: string,
   { memberId }: Viewer,
 ): Promise<SecretLink> {
-  return context.db.transaction(async (tx) => {
+  return inTransaction(context.db, async (tx) => {
     const linkToken =
       (await lockOwnTravelogue(tx, id, memberId)).linkToken ?? randomBytes(16).toString("hex");
     await updateTravelogue(tx, id, { linkToken });
@@ -25,7 +26,7 @@ export function ensureLink(
 }
 
 export function endLink({ db }: Context, id: string, { memberId }: Viewer): Promise<void> {
-  return db.transaction(async (tx) => {
+  return inTransaction(db, async (tx) => {
     await lockOwnTravelogue(tx, id, memberId);
     await updateTravelogue(tx, id, { linkToken: null });
   });
@@ -38,7 +39,8 @@ export async function readLinked(
 ): Promise<Travelogue> {
   const [row] = await findLinkedTravelogue(db, { token });
   if (!row) throw notFound("travelogue");
-  return travelogueView(row, await findBlocks(db, row.id, null), showByLink(token, origin), origin);
+  const blocks = await findBlocks(db, { id: row.id, viewerId: null });
+  return travelogueView(row, blocks, showByLink(token, origin), origin);
 }
 
 export async function previewLinked(

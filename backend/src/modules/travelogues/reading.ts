@@ -5,7 +5,7 @@ import type { Caller, Context } from "@/core/context";
 import { timeCursor, timePageOf, type Page } from "@/core/paging";
 import { filePassHolder } from "@/modules/auth/file-passes";
 import { itemFile } from "@/modules/media/items";
-import { findBlocks, findUnflaggedPlaceIds, findVisibleFile } from "./blocks/repository";
+import { findBlocks, findUnflaggedPlaces, findVisibleFile } from "./blocks/repository";
 import { findTravelogue, findTraveloguePage } from "./repository";
 import { linkView, showById, summaryView, travelogueView } from "./views";
 
@@ -21,7 +21,7 @@ export async function readTravelogue(
 
   const travelogue = travelogueView(
     row,
-    await findBlocks(db, id, viewerId),
+    await findBlocks(db, { id, viewerId }),
     showById(context, row, caller),
     caller.origin,
   );
@@ -29,7 +29,7 @@ export async function readTravelogue(
   return {
     ...travelogue,
     link: row.linkToken === null ? null : linkView(context, row.linkToken),
-    unflaggedPlaceIds: await findUnflaggedPlaceIds(db, id, viewerId),
+    unflaggedPlaceIds: (await findUnflaggedPlaces(db, { id, viewerId })).map((place) => place.id),
   };
 }
 

@@ -1,10 +1,11 @@
 import { and, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import type { TravelogueSummary } from "@wayflag/contract/travelogues";
-import { perDatabase, type Database, type Queries } from "@/core/database";
+import type { Queries } from "@/core/database";
+import { given, givenViewer, listQuery, type HotRead } from "@/core/hot-reads";
+import { pack } from "@/core/packing";
 import { beforeCursor, newestPage, type TimeCursor } from "@/core/paging";
 import { shownItem, type ShownItem } from "@/modules/media/repository";
-import { members } from "@/modules/members/models";
-import { bylineColumns, type BylineRow } from "@/modules/members/repository";
+import { bylineOf, type BylineRow } from "@/modules/members/repository";
 import { localDayTaken } from "./blocks/repository";
 import { travelogues } from "./models";
 import { travelogueOpenedBy, travelogueVisibleTo } from "./visibility";
@@ -24,43 +25,36 @@ const photoBlocks = sql`
   where block.travelogue_id = ${travelogues.id}`;
 
 /** Cover and dates are worked out on each read, since deleting a post can change them. */
-function travelogueQuery<Values extends Record<string, unknown>>(
+function travelogueQuery<Values extends object>(
   name: string,
   ...conditions: SQL[]
-): (db: Database, values: Values) => Promise<ShownTravelogue[]> {
-  const statement = perDatabase((db) =>
-    db
-      .select({
-        ...getTableColumns(travelogues),
-        author: bylineColumns,
-        cover: shownItem(null).from(sql`${photoBlocks} order by block.position limit 1`).column,
-        span: sql<Span>`(
-          select json_build_object(
-            'startDate', min(${localDayTaken}), 'endDate', max(${localDayTaken}),
-            'placeCount', count(distinct block.place_id)
-          ) from ${photoBlocks}
-        )`,
-      })
-      .from(travelogues)
-      .innerJoin(members, eq(members.id, travelogues.authorId))
-      .where(and(...conditions))
-      .orderBy(newestPage(travelogues))
-      .prepare(name),
+): HotRead<Values, ShownTravelogue[]> {
+  return listQuery(
+    name,
+    pack({
+      ...getTableColumns(travelogues),
+      author: bylineOf(travelogues.authorId),
+      cover: shownItem(null).from(sql`${photoBlocks} order by block.position limit 1`),
+      span: pack({
+        startDate: sql<string | null>`min(${localDayTaken})`,
+        endDate: sql<string | null>`max(${localDayTaken})`,
+        placeCount: sql<number>`count(distinct block.place_id)`,
+      }).from(photoBlocks),
+    }).allFrom(sql`${travelogues} where ${and(...conditions)} order by ${newestPage(travelogues)}`),
   );
-  return (db, values) => statement(db).execute(values);
 }
 
-const isVisible = travelogueVisibleTo(sql.placeholder("viewerId"));
+const isVisible = travelogueVisibleTo(givenViewer);
 
 export const findTravelogue = travelogueQuery<{ id: string; viewerId: string }>(
   "travelogue",
   isVisible,
-  eq(travelogues.id, sql.placeholder("id")),
+  eq(travelogues.id, given("id", "uuid")),
 );
 
 export const findLinkedTravelogue = travelogueQuery<{ token: string }>(
   "linked_travelogue",
-  travelogueOpenedBy(sql.placeholder("token")),
+  travelogueOpenedBy(given("token", "text")),
 );
 
 export const findTraveloguePage = travelogueQuery<
@@ -68,7 +62,7 @@ export const findTraveloguePage = travelogueQuery<
 >(
   "travelogue_page",
   isVisible,
-  eq(travelogues.authorId, sql.placeholder("authorId")),
+  eq(travelogues.authorId, given("authorId", "uuid")),
   beforeCursor(travelogues),
 );
 

@@ -61,12 +61,13 @@ export function travelogueView(
   show: ShowItem,
   origin: string,
 ): Travelogue {
-  const located = blockRows.map((block) => ({
-    ...block,
-    place: block.place && placeView(block.place),
-    position: knownPosition(block),
+  const located = blockRows.map(({ photo, place, text }) => ({
+    photo,
+    text,
+    place: place && placeView(place),
+    position: photo && knownPosition(photo),
   }));
-  const blocks = located.map(({ photo, place, text, postVisibility }): Block =>
+  const blocks = located.map(({ photo, place, text }): Block =>
     photo
       ? {
           kind: "photo",
@@ -75,7 +76,7 @@ export function travelogueView(
           day: photo.day,
           place,
           placeId: place?.id ?? null,
-          fromPrivatePost: photo.item.capture ? postVisibility === "private" : undefined,
+          fromPrivatePost: photo.item.capture ? photo.postVisibility === "private" : undefined,
         }
       : { kind: "text", text: text ?? "" },
   );

@@ -2,7 +2,7 @@ import type { Revision } from "@wayflag/contract/endpoint";
 import { notFound, Refusal } from "@wayflag/contract/errors";
 import type { Travelogue, TravelogueContent } from "@wayflag/contract/travelogues";
 import type { Caller, Context, Viewer } from "@/core/context";
-import type { Queries } from "@/core/database";
+import { inTransaction, type Queries } from "@/core/database";
 import { admitEdit, createOnce, spendId } from "@/core/repeatable-writes";
 import { setHeldItems } from "@/modules/media/items";
 import { sweepUploads } from "@/modules/media/uploads";
@@ -59,7 +59,7 @@ export async function changeTravelogue(
   caller: Caller,
 ): Promise<Travelogue> {
   const ownerId = caller.viewer.memberId;
-  await context.db.transaction(async (tx) => {
+  await inTransaction(context.db, async (tx) => {
     const { version } = await lockOwnTravelogue(tx, id, ownerId);
     if (!(await admitEdit(tx, { editId, baseVersion }, { kind: "travelogue", ownerId, version })))
       return;
@@ -85,7 +85,7 @@ export async function removeOwnTravelogue(
   { memberId }: Viewer,
 ): Promise<void> {
   await spendId(context.db, { id, kind: "travelogue", ownerId: memberId });
-  await context.db.transaction(async (tx) =>
+  await inTransaction(context.db, async (tx) =>
     removeTravelogue(tx, await lockOwnTravelogue(tx, id, memberId)),
   );
   await sweepUploads(context);

@@ -57,6 +57,16 @@ it("plants one flag per place, from the member's own published posts that have o
   });
 });
 
+it("names a flag's only published post, beside one that failed there", async () => {
+  const member = await server.signUp();
+  const hidden = await member.publish({ placeId: TOWNS.oslo, visibility: "private" });
+  const failed = await member.publish({ placeId: TOWNS.oslo });
+  await server.sql("update posts set status = 'failed' where id = $1", failed.id);
+  expect((await footprintsOf(member)).flags).toMatchObject([
+    { posts: 1, privatePosts: 1, postId: hidden.id },
+  ]);
+});
+
 it("counts a sight as its town, and a place at sea as no country", async () => {
   const member = await server.signUp();
   await server.sql(

@@ -1,5 +1,7 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { Queries } from "@/core/database";
+import { givenViewer, listQuery } from "@/core/hot-reads";
+import { pack } from "@/core/packing";
 import { beforeCursor, newestPage, type TimeCursor } from "@/core/paging";
 import { blocks, members } from "../models";
 import { bylineColumns, type BylineRow } from "../repository";
@@ -22,17 +24,15 @@ export async function deleteBlock(
     .where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)));
 }
 
-export function findBlockedPage(
-  db: Queries,
-  blockerId: string,
-  cursor: TimeCursor,
-): Promise<(BylineRow & { createdAt: Date })[]> {
-  const order = { createdAt: blocks.createdAt, id: blocks.blockedId };
-  return db
-    .select({ ...bylineColumns, createdAt: blocks.createdAt })
-    .from(blocks)
-    .innerJoin(members, eq(members.id, blocks.blockedId))
-    .where(and(eq(blocks.blockerId, blockerId), beforeCursor(order)))
-    .orderBy(newestPage(order))
-    .execute(cursor);
-}
+const byBlocking = { createdAt: blocks.createdAt, id: blocks.blockedId };
+
+export const findBlockedPage = listQuery<
+  TimeCursor & { viewerId: string },
+  BylineRow & { createdAt: Date }
+>(
+  "blocked_page",
+  pack({ ...bylineColumns, createdAt: blocks.createdAt }).allFrom(sql`
+    ${blocks} join ${members} on ${members.id} = ${blocks.blockedId}
+    where ${blocks.blockerId} = ${givenViewer} and ${beforeCursor(byBlocking)}
+    order by ${newestPage(byBlocking)}`),
+);

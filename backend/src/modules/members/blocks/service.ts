@@ -1,6 +1,7 @@
 import { Refusal } from "@wayflag/contract/errors";
 import type { Byline } from "@wayflag/contract/members";
 import type { Caller, Context, Viewer } from "@/core/context";
+import { inTransaction } from "@/core/database";
 import { timeCursor, timePageOf, type Page } from "@/core/paging";
 import { lockMember } from "../repository";
 import { bylineView } from "../views";
@@ -9,7 +10,7 @@ import { findBlockedPage, insertBlock } from "./repository";
 /** Someone who has blocked you can be blocked too, or they could come and go as they liked. */
 export async function block({ db }: Context, id: string, { memberId }: Viewer): Promise<void> {
   if (id === memberId) throw new Refusal("invalid_input", "You can't block yourself.");
-  await db.transaction(async (tx) => insertBlock(tx, memberId, (await lockMember(tx, id)).id));
+  await inTransaction(db, async (tx) => insertBlock(tx, memberId, (await lockMember(tx, id)).id));
 }
 
 export async function readBlocked(
@@ -17,6 +18,6 @@ export async function readBlocked(
   cursor: string | undefined,
   { viewer, origin }: Caller,
 ): Promise<Page<Byline[]>> {
-  const rows = await findBlockedPage(db, viewer.memberId, timeCursor(cursor));
+  const rows = await findBlockedPage(db, { viewerId: viewer.memberId, ...timeCursor(cursor) });
   return timePageOf(rows).with((shown) => shown.map((row) => bylineView(row, origin)));
 }

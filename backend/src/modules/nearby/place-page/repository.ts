@@ -1,14 +1,14 @@
 import { and, eq, sql } from "drizzle-orm";
-import { perDatabase, type Database } from "@/core/database";
+import { given, listQuery } from "@/core/hot-reads";
+import { pack } from "@/core/packing";
 import { beforeCursor, type TimeCursor } from "@/core/paging";
-import { given } from "@/core/placeholders";
 import { places } from "@/modules/places/models";
 import { placeColumns, type ShownPlace } from "@/modules/places/repository";
 import { posts } from "@/modules/posts/models";
 import { isOnPageAt } from "@/modules/posts/newest-posts";
 import { postQuery } from "@/modules/posts/repository";
-import { placeTallies } from "../models";
-import { corrections, isWholeOrItsSight, visibleTally, type Whole } from "../scope";
+import { placeTallies } from "@/modules/posts/tallies/models";
+import { corrections, isWholeOrItsSight, visibleTally, wholeCountry, type Whole } from "../scope";
 
 interface Part extends ShownPlace {
   postCount: number;
@@ -17,7 +17,6 @@ interface Part extends ShownPlace {
 }
 
 const wholeAndSights = sql`array(select id from ${places} where ${isWholeOrItsSight})`;
-const wholeCountry = given("wholeCountry", "text");
 
 const parts = sql`(
   with tallies as (
@@ -34,23 +33,17 @@ const parts = sql`(
   order by posts desc, place_id limit 20
 ) parts`;
 
-const leadingParts = perDatabase((db) =>
-  db
-    .select({
-      ...placeColumns,
-      postCount: sql<number>`parts.posts`,
-      totalPosts: sql<number>`parts.total::int`,
-    })
-    .from(places)
-    .innerJoin(parts, sql`parts.place_id = ${places.id}`)
-    .orderBy(sql`parts.posts desc, ${places.id}`)
-    .prepare("place_parts"),
-);
-
 /** The parts of a place that have posts or are a town's sights, those with most posts first. */
-export function findLeadingParts(db: Database, whole: Whole, viewerId: string): Promise<Part[]> {
-  return leadingParts(db).execute({ ...whole, viewerId });
-}
+export const findLeadingParts = listQuery<Whole & { viewerId: string }, Part>(
+  "place_parts",
+  pack({
+    ...placeColumns,
+    postCount: sql<number>`parts.posts`,
+    totalPosts: sql<number>`parts.total`,
+  }).allFrom(
+    sql`${parts} join ${places} on ${places.id} = parts.place_id order by parts.posts desc, ${places.id}`,
+  ),
+);
 
 export const findPlacePage = postQuery<TimeCursor & Whole>(
   "place_page",

@@ -19,7 +19,7 @@ export async function requirePlace(db: Queries, id: string): Promise<SizedPlace>
 
 export async function readPlace({ db }: Context, id: string, viewer: Viewer): Promise<PlaceDetail> {
   const place = await requirePlace(db, id);
-  const parts = await findLeadingParts(db, wholeOf(place), viewer.memberId);
+  const parts = await findLeadingParts(db, { ...wholeOf(place), viewerId: viewer.memberId });
   return {
     ...placeView(place),
     postCount: parts[0]?.totalPosts ?? 0,

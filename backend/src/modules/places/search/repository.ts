@@ -1,6 +1,6 @@
 import { sql, type SQL } from "drizzle-orm";
-import { perDatabase, type Database } from "@/core/database";
-import { given } from "@/core/placeholders";
+import { given, listQuery, type HotRead } from "@/core/hot-reads";
+import { pack } from "@/core/packing";
 import { places } from "../models";
 import { kmFromGivenPosition, placeColumns, type ShownPlace } from "../repository";
 import { TOP_TIER } from "./indexing";
@@ -11,10 +11,7 @@ interface Match extends ShownPlace {
   score: number;
 }
 
-type Search<Values> = (
-  db: Database,
-  values: Values & Record<"lat" | "lng", number | null>,
-) => Promise<Match[]>;
+type Search<Values> = HotRead<Values & Record<"lat" | "lng", number | null>, Match[]>;
 
 const startsWith = (text: SQL, start: SQL): SQL =>
   sql`${text} >= ${start} and ${text} < ${start} || chr(1114111)`;
@@ -27,19 +24,13 @@ function ranking<Values extends object>(name: string, candidates: SQL): Search<V
   const score = sql<number>`max(
     found.score - case when ${places.qualifiers} like found.pattern || ' %' then 0 else 3 end
   ) + 6 / (1 + ${kmFromGivenPosition} / 40)`;
-  const statement = perDatabase((db) =>
-    db
-      .select({ ...placeColumns, score: score.as("total") })
-      .from(places)
-      .innerJoin(
-        sql`(select * from (${candidates}) candidates limit 400) found (id, score, pattern)`,
-        sql`${places.id} = found.id and ${places.qualifiers} like found.pattern || '%'`,
-      )
-      .groupBy(places.id)
-      .orderBy(sql`total desc, ${places.id} limit ${sql.raw(String(MOST_RESULTS))}`)
-      .prepare(name),
+  return listQuery(
+    name,
+    pack({ ...placeColumns, score }).allFrom(sql`
+      ${places} join (select * from (${candidates}) candidates limit 400) found (id, score, pattern)
+      on ${places.id} = found.id and ${places.qualifiers} like found.pattern || '%'
+      group by ${places.id} order by ${score} desc, ${places.id} limit ${sql.raw(String(MOST_RESULTS))}`),
   );
-  return (db, values) => statement(db).execute(values);
 }
 
 /** Places with one of `names` and the pattern beside it, and the best whose names begin with `start`. */

@@ -1,10 +1,13 @@
-import { and, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
-import { perDatabase, type Database, type Queries } from "@/core/database";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { perDatabase, type Queries } from "@/core/database";
+import { given, givenViewer, rowQuery } from "@/core/hot-reads";
+import { pack } from "@/core/packing";
 import { beforeCursor, newestPage, UNSEEN_LIMIT, type TimeCursor } from "@/core/paging";
-import { members } from "@/modules/members/models";
-import { bylineColumns, type BylineRow } from "@/modules/members/repository";
+import { bylineOf, type BylineRow } from "@/modules/members/repository";
 import { blockedEitherWay, memberVisibleTo } from "@/modules/members/visibility";
-import { comments } from "../models";
+import { comments, posts } from "../models";
+import { isOpenToReaction } from "../repository";
+import { postVisibleTo } from "../visibility";
 
 type CommentRow = typeof comments.$inferSelect;
 
@@ -12,41 +15,41 @@ export interface ShownComment extends CommentRow {
   author: BylineRow;
 }
 
-function commentQuery<Values extends object>(
-  name: string,
-  condition: SQL,
-): (
-  db: Database,
-  values: Values & { postId: string; viewerId: string },
-) => Promise<ShownComment[]> {
-  const statement = perDatabase((db) =>
-    db
-      .select({ ...getTableColumns(comments), author: bylineColumns })
-      .from(comments)
-      .innerJoin(members, eq(members.id, comments.authorId))
-      .where(
-        and(
-          eq(comments.postId, sql.placeholder("postId")),
-          memberVisibleTo(sql.placeholder("viewerId"), comments.authorId),
-          condition,
-        ),
-      )
-      .orderBy(newestPage(comments, UNSEEN_LIMIT))
-      .prepare(name),
-  );
-  return (db, values) => statement(db).execute(values);
+interface UnderPost {
+  postId: string;
+  viewerId: string;
 }
 
-export const findShownComment = commentQuery<{ id: string }>(
-  "comment",
-  eq(comments.id, sql.placeholder("id")),
+const shownComment = { ...getTableColumns(comments), author: bylineOf(comments.authorId) };
+const isGivenPost = and(eq(posts.id, given("postId", "uuid")), postVisibleTo(givenViewer));
+const isUnderIt = and(
+  eq(comments.postId, posts.id),
+  memberVisibleTo(givenViewer, comments.authorId),
 );
 
-/** What a post's author can't see, and so can't delete, shows under their post to no one. */
-export const findCommentPage = commentQuery<TimeCursor & { postAuthorId: string }>(
+export const findShownComment = rowQuery<
+  UnderPost & { id: string },
+  ShownComment & { commentCount: number }
+>(
+  "comment",
+  pack({ ...shownComment, commentCount: posts.commentCount }).from(sql`
+    ${posts} join ${comments} on ${isUnderIt}
+    where ${isGivenPost} and ${comments.id} = ${given("id", "uuid")}`),
+);
+
+/**
+ * Nothing if the viewer may not see the post. What a post's author can't see, and so can't
+ * delete, shows under their post to no one.
+ */
+export const findCommentPage = rowQuery<UnderPost & TimeCursor, ShownComment[]>(
   "comment_page",
-  sql`${beforeCursor(comments)}
-    and ${comments.authorId} not in (${blockedEitherWay(sql.placeholder("postAuthorId"))})`,
+  pack(shownComment)
+    .allFrom(
+      sql`${comments} where ${isUnderIt} and ${beforeCursor(comments)}
+        and ${comments.authorId} not in (${blockedEitherWay(posts.authorId)})
+        order by ${newestPage(comments, UNSEEN_LIMIT)}`,
+    )
+    .from(sql`${posts} where ${isGivenPost}`),
 );
 
 export async function findComment(db: Queries, id: string): Promise<CommentRow | undefined> {
@@ -54,11 +57,25 @@ export async function findComment(db: Queries, id: string): Promise<CommentRow |
   return row;
 }
 
+const countedComment = perDatabase((tx: Queries) =>
+  tx
+    .with(
+      tx.$with("post", {}).as(sql`
+        update ${posts} set comment_count = comment_count + 1 where ${isOpenToReaction} returning id`),
+    )
+    .insert(comments)
+    .select(
+      sql`select ${sql.placeholder("id")}, id, ${sql.placeholder("memberId")}, ${sql.placeholder("text")}, now() from post`,
+    )
+    .prepare("add_comment"),
+);
+
+/** Counts it on its post too. False if the member may not see the post. */
 export async function insertComment(
   tx: Queries,
-  comment: typeof comments.$inferInsert,
-): Promise<void> {
-  await tx.insert(comments).values(comment);
+  comment: Record<"id" | "postId" | "memberId" | "text", string>,
+): Promise<boolean> {
+  return (await countedComment(tx).execute(comment)).rowCount === 1;
 }
 
 /** False when it was already gone. */

@@ -1,12 +1,11 @@
 import type { Comment } from "@wayflag/contract/comments";
 import { notFound, Refusal } from "@wayflag/contract/errors";
 import type { Caller, Context, Viewer } from "@/core/context";
-import type { Queries } from "@/core/database";
+import { inTransaction, type Queries } from "@/core/database";
 import { timeCursor, timePageOf, type Page } from "@/core/paging";
 import { createOnce, spendId } from "@/core/repeatable-writes";
-import { holdWriter } from "@/modules/members/repository";
 import { bylineView } from "@/modules/members/views";
-import { findPost, lockVisiblePost, updatePost, type PostRow } from "../repository";
+import { lockVisiblePost, updatePost, type PostRow } from "../repository";
 import {
   deleteCommentRow,
   findComment,
@@ -34,14 +33,8 @@ export async function readComments(
   { postId, cursor }: { postId: string; cursor?: string },
   { viewer: { memberId: viewerId }, origin }: Caller,
 ): Promise<Page<Comment[]>> {
-  const [post] = await findPost(db, { id: postId, viewerId });
-  if (!post) throw notFound("post");
-  const rows = await findCommentPage(db, {
-    postId,
-    viewerId,
-    postAuthorId: post.author.id,
-    ...timeCursor(cursor),
-  });
+  const rows = await findCommentPage(db, { postId, viewerId, ...timeCursor(cursor) });
+  if (!rows) throw notFound("post");
   return timePageOf(rows).with((shown) => shown.map((row) => commentView(row, origin)));
 }
 
@@ -55,16 +48,11 @@ export function writeComment(
     kind: "comment",
     ownerId: memberId,
     async create(tx) {
-      await holdWriter(tx, memberId);
-      const post = await lockVisiblePost(tx, postId, memberId);
-      if (!post) throw notFound("post");
-      await insertComment(tx, { id, postId, authorId: memberId, text });
-      await updatePost(tx, postId, { commentCount: post.commentCount + 1 });
+      if (!(await insertComment(tx, { id, postId, memberId, text }))) throw notFound("post");
     },
     async read() {
-      const [row] = await findShownComment(db, { id, postId, viewerId: memberId });
-      const [post] = await findPost(db, { id: postId, viewerId: memberId });
-      return row && post && { ...commentView(row, origin), commentCount: post.commentCount };
+      const row = await findShownComment(db, { id, postId, viewerId: memberId });
+      return row && { ...commentView(row, origin), commentCount: row.commentCount };
     },
   });
 }
@@ -82,7 +70,7 @@ export async function removeOwnComment(
   { memberId }: Viewer,
 ): Promise<PostTotal> {
   await spendId(db, { id, kind: "comment", ownerId: memberId });
-  return db.transaction(async (tx) => {
+  return inTransaction(db, async (tx) => {
     const post = await lockVisiblePost(tx, postId, memberId);
     if (!post) throw notFound("post");
     const comment = await findComment(tx, id);

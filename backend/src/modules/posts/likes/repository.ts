@@ -1,16 +1,44 @@
-import { and, eq } from "drizzle-orm";
-import type { Queries } from "@/core/database";
-import { likes } from "../models";
+import { sql, type SQL } from "drizzle-orm";
+import { perDatabase, type Database } from "@/core/database";
+import { likes, posts } from "../models";
+import { isOpenToReaction } from "../repository";
 
-/** Gives the change in the post's number of likes: -1, 0 or 1. */
-export async function writeLike(
-  tx: Queries,
-  postId: string,
-  memberId: string,
-  liked: boolean,
-): Promise<number> {
-  const { rowCount } = liked
-    ? await tx.insert(likes).values({ postId, memberId }).onConflictDoNothing()
-    : await tx.delete(likes).where(and(eq(likes.postId, postId), eq(likes.memberId, memberId)));
-  return (liked ? 1 : -1) * (rowCount ?? 0);
+/** Gives the post's new count, or nothing if the member may not see the post. */
+type LikeChange = (
+  db: Database,
+  values: { postId: string; memberId: string },
+) => Promise<number | undefined>;
+
+const memberId = sql.placeholder("memberId");
+
+/** One statement, so that a post which everyone likes at once is locked for no round trip. */
+function likeChange(name: string, change: SQL): LikeChange {
+  const statement = perDatabase((db) =>
+    db
+      .with(
+        db
+          .$with("post", {})
+          .as(sql`select id, like_count from ${posts} where ${isOpenToReaction} for no key update`),
+        db.$with("changed", {}).as(change),
+        db.$with("counted", {}).as(sql`
+          update ${posts} set like_count = post.like_count + step
+          from post, changed where posts.id = post.id`),
+      )
+      .select({ count: sql<number>`like_count + coalesce(step, 0)` })
+      .from(sql`post left join changed on true`)
+      .prepare(name),
+  );
+  return async (db, values) => (await statement(db).execute(values))[0]?.count;
 }
+
+export const insertLike = likeChange(
+  "like",
+  sql`insert into ${likes} (post_id, member_id) select id, ${memberId} from post
+    on conflict do nothing returning 1 as step`,
+);
+
+export const deleteLike = likeChange(
+  "unlike",
+  sql`delete from ${likes} using post where post_id = post.id and member_id = ${memberId}
+    returning -1 as step`,
+);

@@ -1,12 +1,18 @@
-import { and, eq, inArray, isNotNull, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
 import type { Visibility } from "@wayflag/contract/posts";
 import type { PhotoUse } from "@wayflag/contract/travelogues";
-import { perDatabase, type Database, type Queries } from "@/core/database";
+import { perDatabase, type Queries } from "@/core/database";
+import { given, givenViewer, listQuery, rowQuery, type HotRead } from "@/core/hot-reads";
 import { pack } from "@/core/packing";
 import { mediaItems } from "@/modules/media/models";
-import { shownItem, type ItemRow, type ShownItem } from "@/modules/media/repository";
-import { places } from "@/modules/places/models";
-import { placeColumns, type ShownPlace } from "@/modules/places/repository";
+import {
+  shownItem,
+  storedFile,
+  type ItemRow,
+  type ShownItem,
+  type StoredFile,
+} from "@/modules/media/repository";
+import { shownPlaceOf, type ShownPlace } from "@/modules/places/repository";
 import { posts } from "@/modules/posts/models";
 import { travelogueBlocks, travelogues } from "../models";
 import { travelogueIsShared, travelogueOpenedBy, travelogueVisibleTo } from "../visibility";
@@ -16,43 +22,52 @@ export type StoredBlock = Pick<
   "mediaId" | "placeId" | "text"
 >;
 
-export interface ShownBlock extends Pick<ItemRow, "lat" | "lng"> {
-  text: string | null;
-  photo: { item: ShownItem; day: string } | null;
-  place: ShownPlace | null;
+interface ShownPhoto extends Pick<ItemRow, "lat" | "lng"> {
+  item: ShownItem;
+  day: string;
+  /** Of the post that the photo is in. Only its owner gets it. */
   postVisibility: Visibility | null;
+}
+
+export interface ShownBlock {
+  text: string | null;
+  photo: ShownPhoto | null;
+  place: ShownPlace | null;
 }
 
 export const localDayTaken = sql<string>`(media_items.taken_at at time zone 'UTC' + make_interval(mins => media_items.utc_offset_minutes))::date`;
 
-const blocksInOrder = perDatabase((db) =>
-  db
-    .select({
-      text: travelogueBlocks.text,
-      photo: pack({ item: shownItem(sql.placeholder("viewerId")), day: localDayTaken }).nullUnless(
-        isNotNull(mediaItems.id),
-      ).column,
-      place: pack(placeColumns).nullUnless(isNotNull(places.id)).column,
-      postVisibility: posts.visibility,
+export const findBlocks = listQuery<{ id: string; viewerId: string | null }, ShownBlock>(
+  "travelogue_blocks",
+  pack({
+    text: travelogueBlocks.text,
+    photo: pack({
+      item: shownItem(givenViewer),
+      day: localDayTaken,
       lat: mediaItems.lat,
       lng: mediaItems.lng,
-    })
-    .from(travelogueBlocks)
-    .leftJoin(mediaItems, eq(mediaItems.id, travelogueBlocks.mediaId))
-    .leftJoin(posts, eq(posts.id, mediaItems.holderId))
-    .leftJoin(places, eq(places.id, travelogueBlocks.placeId))
-    .where(eq(travelogueBlocks.travelogueId, sql.placeholder("id")))
-    .orderBy(travelogueBlocks.position)
-    .prepare("travelogue_blocks"),
+      postVisibility: sql<Visibility | null>`(
+        select ${posts.visibility} from ${posts}
+        where ${posts.id} = ${mediaItems.holderId} and ${mediaItems.ownerId} = ${givenViewer}
+      )`,
+    }).from(sql`${mediaItems} where ${mediaItems.id} = ${travelogueBlocks.mediaId}`),
+    place: shownPlaceOf(travelogueBlocks.placeId),
+  }).allFrom(sql`
+    ${travelogueBlocks} where ${travelogueBlocks.travelogueId} = ${given("id", "uuid")}
+    order by ${travelogueBlocks.position}`),
 );
 
-export function findBlocks(
-  db: Database,
-  id: string,
-  viewerId: string | null,
-): Promise<ShownBlock[]> {
-  return blocksInOrder(db).execute({ id, viewerId });
-}
+const blocksInsert = perDatabase((tx: Queries) =>
+  tx
+    .insert(travelogueBlocks)
+    .select(
+      sql`select ${sql.placeholder("travelogueId")}, ordinality - 1, "mediaId", "placeId", text
+        from rows from (
+          json_to_recordset(${sql.placeholder("blocks")}) as ("mediaId" uuid, "placeId" text, text text)
+        ) with ordinality`,
+    )
+    .prepare("insert_blocks"),
+);
 
 export async function replaceBlocks(
   tx: Queries,
@@ -60,9 +75,7 @@ export async function replaceBlocks(
   blocks: StoredBlock[],
 ): Promise<void> {
   await tx.delete(travelogueBlocks).where(eq(travelogueBlocks.travelogueId, travelogueId));
-  await tx
-    .insert(travelogueBlocks)
-    .values(blocks.map((block, position) => ({ ...block, travelogueId, position })));
+  await blocksInsert(tx).execute({ travelogueId, blocks: JSON.stringify(blocks) });
 }
 
 /** Those of `ids` that are photos in the owner's posts. They can't be deleted until the transaction ends. */
@@ -82,33 +95,29 @@ export async function holdPostedPhotos(
   return rows.map(({ id }) => id);
 }
 
-type StoredFile = Pick<ItemRow, "type" | "storageKey">;
-
 function fileQuery<Values extends object>(
   name: string,
   ...conditions: SQL[]
-): (db: Database, values: Values & { mediaId: string }) => Promise<StoredFile | undefined> {
-  const statement = perDatabase((db) =>
-    db
-      .select({ type: mediaItems.type, storageKey: mediaItems.storageKey })
-      .from(travelogueBlocks)
-      .innerJoin(mediaItems, eq(mediaItems.id, travelogueBlocks.mediaId))
-      .innerJoin(travelogues, eq(travelogues.id, travelogueBlocks.travelogueId))
-      .where(and(eq(travelogueBlocks.mediaId, sql.placeholder("mediaId")), ...conditions))
-      .prepare(name),
+): HotRead<Values & { mediaId: string }, StoredFile | undefined> {
+  return rowQuery(
+    name,
+    storedFile.from(sql`
+      ${travelogueBlocks}
+      join ${mediaItems} on ${mediaItems.id} = ${travelogueBlocks.mediaId}
+      join ${travelogues} on ${travelogues.id} = ${travelogueBlocks.travelogueId}
+      where ${travelogueBlocks.mediaId} = ${given("mediaId", "uuid")} and ${and(...conditions)}`),
   );
-  return async (db, values) => (await statement(db).execute(values))[0];
 }
 
 export const findVisibleFile = fileQuery<{ id: string; viewerId: string | null }>(
   "travelogue_file",
-  eq(travelogues.id, sql.placeholder("id")),
-  travelogueVisibleTo(sql.placeholder("viewerId")),
+  eq(travelogues.id, given("id", "uuid")),
+  travelogueVisibleTo(givenViewer),
 );
 
 export const findLinkedFile = fileQuery<{ token: string }>(
   "linked_file",
-  travelogueOpenedBy(sql.placeholder("token")),
+  travelogueOpenedBy(given("token", "text")),
 );
 
 export function findPhotoUses(db: Queries, postId: string, authorId: string): Promise<PhotoUse[]> {
@@ -127,14 +136,12 @@ export function findPhotoUses(db: Queries, postId: string, authorId: string): Pr
     .orderBy(travelogues.createdAt);
 }
 
-/** The travelogue's places where its author has no post. */
-export async function findUnflaggedPlaceIds(
-  db: Queries,
-  id: string,
-  authorId: string,
-): Promise<string[]> {
-  const { rows } = await db.execute<{ place_id: string }>(sql`
-    select place_id from travelogue_blocks where travelogue_id = ${id} and place_id is not null
-    except select place_id from posts where author_id = ${authorId}`);
-  return rows.map((row) => row.place_id);
-}
+/** The travelogue's places where the viewer has no post. */
+export const findUnflaggedPlaces = listQuery<{ id: string; viewerId: string }, { id: string }>(
+  "unflagged_places",
+  pack({ id: sql<string>`${travelogueBlocks.placeId}` }).allFrom(sql`
+    ${travelogueBlocks} where travelogue_id = ${given("id", "uuid")} and place_id is not null
+    group by place_id having not exists (
+      select from ${posts} where ${posts.authorId} = ${givenViewer} and ${posts.placeId} = ${travelogueBlocks.placeId}
+    )`),
+);

@@ -1,11 +1,10 @@
 import { Refusal } from "@wayflag/contract/errors";
-import type { PlaceChoice } from "@wayflag/contract/places";
 import type { TravelogueContent } from "@wayflag/contract/travelogues";
 import type { Queries } from "@/core/database";
 import { setHeldItems } from "@/modules/media/items";
 import { findHeldItems } from "@/modules/media/repository";
-import { settlePlace } from "@/modules/places/service";
-import { holdPostedPhotos, replaceBlocks, type StoredBlock } from "./repository";
+import { settlePlaces } from "@/modules/places/service";
+import { holdPostedPhotos, replaceBlocks } from "./repository";
 
 type Blocks = Pick<TravelogueContent, "blocks" | "media">;
 
@@ -41,21 +40,14 @@ export async function saveBlocks(
   content: Blocks,
 ): Promise<void> {
   await claimPhotos(tx, travelogueId, ownerId, content);
-
-  const settled = new Map<string, string | null>();
-  async function placeIdOf({ placeId, placeAt }: PlaceChoice): Promise<string | null | undefined> {
-    const key = JSON.stringify([placeId, placeAt]);
-    if (!settled.has(key)) settled.set(key, await settlePlace(tx, { placeId, placeAt }));
-    return settled.get(key);
-  }
-
-  const stored: StoredBlock[] = [];
-  for (const block of content.blocks) {
-    stored.push(
-      block.kind === "text"
-        ? { text: block.text }
-        : { mediaId: block.mediaId, placeId: await placeIdOf(block) },
-    );
-  }
+  const placeIds = await settlePlaces(
+    tx,
+    content.blocks.map((block) => (block.kind === "photo" ? block : {})),
+  );
+  const stored = content.blocks.map((block, index) =>
+    block.kind === "text"
+      ? { text: block.text }
+      : { mediaId: block.mediaId, placeId: placeIds[index] },
+  );
   await replaceBlocks(tx, travelogueId, stored);
 }

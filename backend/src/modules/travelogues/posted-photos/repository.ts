@@ -1,46 +1,35 @@
-import { and, desc, eq, isNotNull } from "drizzle-orm";
-import type { Database } from "@/core/database";
+import { sql } from "drizzle-orm";
+import { givenViewer, listQuery } from "@/core/hot-reads";
 import { pack } from "@/core/packing";
-import { beforeCursor, type TimeCursor } from "@/core/paging";
+import { beforeCursor, newestPage, type TimeCursor } from "@/core/paging";
 import { mediaItems } from "@/modules/media/models";
 import { shownItem, type ShownItem } from "@/modules/media/repository";
-import { places } from "@/modules/places/models";
-import { placeColumns, type ShownPlace } from "@/modules/places/repository";
+import { shownPlaceOf, type ShownPlace } from "@/modules/places/repository";
 import { posts } from "@/modules/posts/models";
 import type { PostRow } from "@/modules/posts/repository";
 
-interface PostedPhotoRow {
-  post: Pick<PostRow, "id" | "visibility">;
+/** The builder needs all of a member's photos before it can propose trips. */
+export const PHOTOS_PER_PAGE = 500;
+
+interface PostedPhotoRow extends Pick<PostRow, "visibility"> {
+  postId: string;
   item: ShownItem;
-  takenAt: Date;
   place: ShownPlace | null;
 }
 
-export function findPostedPhotos(
-  db: Database,
-  ownerId: string,
-  before: TimeCursor,
-  most: number,
-): Promise<PostedPhotoRow[]> {
-  return db
-    .select({
-      post: { id: posts.id, visibility: posts.visibility },
-      item: shownItem(ownerId).column,
-      takenAt: mediaItems.takenAt,
-      place: pack(placeColumns).nullUnless(isNotNull(places.id)).column,
-    })
-    .from(mediaItems)
-    .innerJoin(posts, eq(posts.id, mediaItems.holderId))
-    .leftJoin(places, eq(places.id, posts.placeId))
-    .where(
-      and(
-        eq(mediaItems.ownerId, ownerId),
-        eq(mediaItems.type, "photo"),
-        eq(posts.status, "published"),
-        beforeCursor({ createdAt: mediaItems.takenAt, id: mediaItems.id }),
-      ),
-    )
-    .orderBy(desc(mediaItems.takenAt), desc(mediaItems.id))
-    .limit(most)
-    .execute(before);
-}
+const byCapture = { createdAt: mediaItems.takenAt, id: mediaItems.id };
+
+export const findPostedPhotos = listQuery<TimeCursor & { viewerId: string }, PostedPhotoRow>(
+  "posted_photos",
+  pack({
+    postId: posts.id,
+    visibility: posts.visibility,
+    item: shownItem(givenViewer),
+    place: shownPlaceOf(posts.placeId),
+  }).allFrom(sql`
+    ${mediaItems} join ${posts} on ${posts.id} = ${mediaItems.holderId}
+    where ${mediaItems.ownerId} = ${givenViewer} and ${mediaItems.type} = 'photo'
+      and ${posts.status} = 'published' and ${beforeCursor(byCapture)}
+    order by ${newestPage(byCapture, sql.raw(`limit (select ${PHOTOS_PER_PAGE + 1})`))}`),
+  1,
+);

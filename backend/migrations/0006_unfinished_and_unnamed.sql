@@ -1,0 +1,2 @@
+CREATE INDEX "places_unnamed" ON "places" USING btree ("geohash") WHERE "places"."kind" = 'unnamed';--> statement-breakpoint
+CREATE INDEX "posts_unfinished" ON "posts" USING btree ("author_id","place_id") WHERE "posts"."status" <> 'published';
