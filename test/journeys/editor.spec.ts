@@ -35,16 +35,18 @@ async function largestGap(...pictures) {
   return Math.max(...a.map((level, index) => Math.abs(level - b[index])));
 }
 
+async function previewOn(page) {
+  const screenshot = await button(page, "Hold to see the original").screenshot();
+  return sharp(screenshot).resize(400, 300).toBuffer();
+}
+
 test("a filter is published as it was previewed, on every photo it was applied to", async ({
   page,
   member,
 }) => {
   const original = await makePhoto();
   const preview = button(page, "Hold to see the original");
-  const onScreen = async () =>
-    sharp(await preview.screenshot())
-      .resize(400, 300)
-      .toBuffer();
+  const onScreen = () => previewOn(page);
 
   await editWith(page, [jpegFile(original), jpegFile(original)]);
   await expect(page.getByLabel("Filters").getByRole("radio")).toHaveCount(13);
@@ -67,6 +69,31 @@ test("a filter is published as it was previewed, on every photo it was applied t
   expect(media).toHaveLength(2);
   for (const { url } of media)
     expect(await largestGap(await download(url), previewed)).toBeLessThan(4);
+});
+
+test("strong filters are published as they were previewed too", async ({ page, member }) => {
+  const names = ["Vivid", "Golden", "Lagoon", "Noir"];
+  const original = await makePhoto();
+  await editWith(
+    page,
+    names.map(() => jpegFile(original)),
+  );
+  const previews = [];
+  for (const [index, name] of names.entries()) {
+    await choice(page, `Photo ${index + 1}`).click();
+    await choice(page, name).click();
+    await expect(async () => {
+      previews[index] = await previewOn(page);
+      expect(await largestGap(previews[index], original)).toBeGreaterThan(10);
+      expect(await largestGap(previews[index], await previewOn(page))).toBe(0);
+    }).toPass();
+  }
+
+  const { media } = await publishFromEdit(page, member);
+  for (const [index, name] of names.entries())
+    expect(await largestGap(await download(media[index].url), previews[index]), name).toBeLessThan(
+      4,
+    );
 });
 
 test("Acceptance 4, Trim: a 40 s clip cut to 10–25 s plays for 15 s", async ({ page, member }) => {

@@ -7,11 +7,9 @@ import {
   type SkCanvas,
   type SkImage,
 } from "@shopify/react-native-skia";
+import QuickLRU from "quick-lru";
 import { LIMITS } from "@wayflag/contract/limits";
 import { giveWayToScreen } from "@/lib/device/give-way";
-
-// Previews and exports are drawn by the same code, off screen, so their pixels match. A live
-// canvas wouldn't: in browsers Skia shows its sRGB values as Display P3.
 
 const JPEG_QUALITY = LIMITS.photoQuality * 100;
 /** In a browser, a filter takes about 50 ms over this many. */
@@ -104,19 +102,20 @@ export function bakeFilter(uri: string, matrix: number[]): Promise<Uint8Array> {
   return inTurn(() => spend(open(uri), (plain) => spend(throughMatrix(plain, matrix), toJpeg)));
 }
 
-/** The picture through each of the matrices, as URIs that any image view can show. */
-export function previewFilters(
-  uri: string,
-  matrices: number[][],
-  shortSide: number,
-): Promise<string[]> {
+/** The photo in the editor and in its strip, so that trying another filter decodes nothing. */
+const previewed = new QuickLRU<string, SkImage>({
+  maxSize: 3,
+  onEviction: (_, image) => image.dispose(),
+});
+
+/** The picture through a colour matrix, as a URI that any image view can show. */
+export function previewFilter(uri: string, matrix: number[], shortSide: number): Promise<string> {
   const toUri = (image: SkImage): string =>
     `data:image/jpeg;base64,${image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY)}`;
-  return inTurn(() =>
-    spend(open(uri, shortSide), async (plain) => {
-      const uris: string[] = [];
-      for (const matrix of matrices) uris.push(await spend(throughMatrix(plain, matrix), toUri));
-      return uris;
-    }),
-  );
+  return inTurn(async () => {
+    const key = `${shortSide} ${uri}`;
+    const plain = previewed.get(key) ?? (await open(uri, shortSide));
+    if (!previewed.has(key)) previewed.set(key, plain);
+    return spend(throughMatrix(plain, matrix), toUri);
+  });
 }

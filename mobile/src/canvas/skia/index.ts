@@ -1,3 +1,3 @@
 export * from "./map";
-export { bakeFilter, previewFilters, toScreenColours } from "./filters";
+export { bakeFilter, previewFilter, toScreenColours } from "./filters";
 export { Zebra } from "./Zebra";

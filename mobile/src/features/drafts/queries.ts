@@ -1,12 +1,10 @@
-import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { getMediaSupport } from "@wayflag/contract/media";
 import { keptPieces } from "@wayflag/contract/video";
-import { canvas } from "@/canvas";
 import type { FileStore } from "@/lib/device/types";
 import { useMember } from "@/lib/space/hooks";
 import { grabStills, type Still } from "./device/stills";
-import type { DevicePhoto, Segment } from "./lib/draft";
-import { filterOf, type Filter } from "./lib/filters";
+import type { Segment } from "./lib/draft";
 
 const STILL_SIDE = 360;
 
@@ -17,32 +15,6 @@ export const FROM_STORED_FILE = {
   gcTime: 60_000,
   meta: { fleeting: true },
 } as const;
-
-/** A photo through each of the filters. While new ones are drawn, the last ones stay. */
-export function useFilterPreviews(
-  { previewKey }: DevicePhoto,
-  filters: Filter[],
-  shortSide: number,
-): string[] | undefined {
-  const { files } = useMember().space;
-  async function draw(): Promise<string[]> {
-    const { previewFilters } = await canvas.load();
-    const matrices = filters.map(({ matrix }) => matrix);
-    return previewFilters(await files.uriOf(previewKey), matrices, shortSide);
-  }
-  const { data } = useQuery({
-    ...FROM_STORED_FILE,
-    queryKey: ["filter-previews", previewKey, filters.map(({ id }) => id), shortSide],
-    queryFn: filters.length > 0 ? draw : skipToken,
-    placeholderData: keepPreviousData,
-  });
-  return filters.length > 0 ? data : undefined;
-}
-
-/** A photo through its own filter, if it has one. */
-export function useFilteredUri(photo: DevicePhoto, shortSide: number): string | undefined {
-  return useFilterPreviews(photo, photo.filterId ? [filterOf(photo.filterId)] : [], shortSide)?.[0];
-}
 
 async function stillsAt(
   files: FileStore,

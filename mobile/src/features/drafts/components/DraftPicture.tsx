@@ -4,9 +4,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Glyph } from "@/components/Glyph";
 import { Photo } from "@/components/Photo";
+import { FilteredPicture } from "../device/FilteredPicture";
 import { useFileUri } from "../hooks/use-file-uri";
 import type { DevicePhoto, DeviceVideo, DraftItem } from "../lib/draft";
-import { useFilteredUri, useStills } from "../queries";
+import { filterOf } from "../lib/filters";
+import { useStills } from "../queries";
 
 const FILTERED_SIDE = 320;
 
@@ -15,8 +17,21 @@ function Filling(props: Pick<ImageProps, "source" | "recyclingKey">): ReactNode 
 }
 
 function PhotoPicture({ photo }: { photo: DevicePhoto }): ReactNode {
-  const plain = useFileUri(photo.previewKey);
-  return <Filling source={useFilteredUri(photo, FILTERED_SIDE) ?? plain} recyclingKey={photo.id} />;
+  const uri = useFileUri(photo.previewKey);
+  return (
+    <>
+      <Filling source={uri} recyclingKey={photo.id} />
+      {uri && photo.filterId && (
+        <FilteredPicture
+          key={uri}
+          uri={uri}
+          filter={filterOf(photo.filterId)}
+          fit="cover"
+          side={FILTERED_SIDE}
+        />
+      )}
+    </>
+  );
 }
 
 function VideoPicture({ video }: { video: DeviceVideo }): ReactNode {

@@ -2,20 +2,17 @@ import { Image } from "expo-image";
 import Check from "lucide-react-native/icons/check";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { canvas } from "@/canvas";
-import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
 import { Hold } from "@/components/Hold";
 import { PhotoTag } from "@/components/PhotoTag";
 import { SidewaysList } from "@/components/SidewaysList";
 import { Text } from "@/components/Text";
 import { GUTTER, TOUCH_TARGET } from "@/constants/theme";
+import { FilteredPicture } from "@/features/drafts/device/FilteredPicture";
 import { useFileUri } from "@/features/drafts/hooks/use-file-uri";
 import type { DevicePhoto } from "@/features/drafts/lib/draft";
 import { filterOf, FILTERS } from "@/features/drafts/lib/filters";
-import { useFilteredUri, useFilterPreviews } from "@/features/drafts/queries";
 import { PREVIEW_SIDE } from "@/features/drafts/usecases/store-photo";
-import { useOnDemand } from "@/lib/on-demand";
 import { Swatch, SWATCH_ROW } from "./Swatch";
 
 const SWATCH_SIDE = 68;
@@ -30,7 +27,7 @@ interface Props {
 }
 
 function FilterStrip({ photo, onFilter }: Pick<Props, "photo" | "onFilter">): ReactNode {
-  const previews = useFilterPreviews(photo, FILTERS, SWATCH_PIXELS);
+  const uri = useFileUri(photo.previewKey);
   return (
     <SidewaysList
       role="radiogroup"
@@ -38,15 +35,15 @@ function FilterStrip({ photo, onFilter }: Pick<Props, "photo" | "onFilter">): Re
       data={FILTERS}
       keyExtractor={({ name }) => name}
       initialNumToRender={FILTERS.length}
-      renderItem={({ item: { id, name }, index }) => (
+      renderItem={({ item: filter }) => (
         <Swatch
-          label={name}
+          label={filter.name}
           captioned
           side={SWATCH_SIDE}
-          selected={id === photo.filterId}
-          onPress={() => onFilter(id)}
+          selected={filter.id === photo.filterId}
+          onPress={() => onFilter(filter.id)}
         >
-          <Image source={previews?.[index]} accessibilityLabel="" style={styles.layer} />
+          {uri && <FilteredPicture uri={uri} filter={filter} fit="cover" side={SWATCH_PIXELS} />}
         </Swatch>
       )}
       style={styles.strip}
@@ -56,9 +53,8 @@ function FilterStrip({ photo, onFilter }: Pick<Props, "photo" | "onFilter">): Re
 }
 
 export function PhotoEditor({ photo, photos, onFilter, onApplyToAll }: Props): ReactNode {
-  const skia = useOnDemand(canvas);
   const original = useFileUri(photo.previewKey);
-  const filtered = useFilteredUri(photo, PREVIEW_SIDE);
+  const filter = filterOf(photo.filterId);
   const [comparing, setComparing] = useState(false);
   const allAlike = photos.every(({ filterId }) => filterId === photo.filterId);
 
@@ -71,13 +67,16 @@ export function PhotoEditor({ photo, photos, onFilter, onApplyToAll }: Props): R
         style={styles.preview}
       >
         <Image source={original} contentFit="contain" accessibilityLabel="" style={styles.layer} />
-        {filtered && (
-          <Image
-            source={filtered}
-            contentFit="contain"
-            accessibilityLabel={`With the ${filterOf(photo.filterId).name} filter`}
-            style={[styles.layer, comparing && styles.lifted]}
-          />
+        {original && filter.id && (
+          <View style={[styles.layer, comparing && styles.lifted]}>
+            <FilteredPicture
+              uri={original}
+              filter={filter}
+              fit="contain"
+              side={PREVIEW_SIDE}
+              label={`With the ${filter.name} filter`}
+            />
+          </View>
         )}
         {comparing && <PhotoTag label="Before" style={styles.before} />}
       </Hold>
@@ -90,11 +89,7 @@ export function PhotoEditor({ photo, photos, onFilter, onApplyToAll }: Props): R
           <PhotoTag icon={Check} label="On all photos" />
         )}
       </View>
-      {skia.failed ? (
-        <Button label="Filters didn't load. Try again" look="link" onPress={skia.retry} />
-      ) : (
-        <FilterStrip photo={photo} onFilter={onFilter} />
-      )}
+      <FilterStrip photo={photo} onFilter={onFilter} />
     </>
   );
 }
