@@ -154,9 +154,12 @@ test("a tenth photo and a caption that is too long are refused in place", async 
   await chooseFiles(
     page,
     button(page, /^Add more/),
-    [2, 3, 4, 5, 6, 7, 8, 9, 10].map((number) => jpegFile(photo, `${number}.jpg`)),
+    [2, 3, 4, 5, 6, 7, 8, "half", 9, 10].map((name) =>
+      jpegFile(name === "half" ? photo.subarray(0, photo.length / 2) : photo, `${name}.jpg`),
+    ),
   );
-  await expect(sheet(page)).toContainText("10.jpg didn't fit");
+  for (const words of ["2 files were left out", "half.jpg is damaged", "10.jpg didn't fit"])
+    await expect(sheet(page)).toContainText(words);
   await button(page, "OK").click();
 
   await page.getByLabel("Caption").fill("a".repeat(501));

@@ -35,7 +35,7 @@ export function errand<Payload>(definition: Errand<Payload>): Errand<Payload> {
 
 export type Progress =
   | { stage: "locating" | "preparing" | "finishing" | "processing" }
-  | { stage: "uploading"; file: number; files: number; sentBytes: number; totalBytes: number };
+  | { stage: "uploading"; file: number; files: number; share: number };
 
 export interface Attempt {
   /** Aborts when the entry is withdrawn or the member signs out. */

@@ -4,7 +4,7 @@ import { startBadNetwork } from "@wayflag/test/bad-network";
 import { suiteServer } from "@wayflag/test/suite";
 import { DRAFTS } from "../../drafts/lib/draft";
 import { recallDraft } from "../../drafts/usecases/drafting";
-import { keptOn, launchApp } from "./headless-app";
+import { copyPhoto, keptOn, launchApp } from "./headless-app";
 
 const server = await suiteServer();
 const network = await startBadNetwork(server.url);
@@ -38,6 +38,19 @@ it("makes one post when the reply to Publish is lost and it is sent three more t
   await app.run();
   expect(await posts()).toMatchObject([{ caption: "Once" }]);
   expect([uploads(), keptOn(disk)]).toEqual([1, []]);
+});
+
+it("uploads a photo while the next is exported, and exports that one again if it failed", async () => {
+  app.kill();
+  let exports = 0;
+  app = launchApp(network.url, member, disk, async (...job) => {
+    if (++exports !== 2) return copyPhoto(...job);
+    await vi.waitUntil(uploads, { timeout: 30_000 });
+    throw new Error("Out of memory");
+  });
+  await app.publish("Three", 3);
+  await expect.poll(posts, { timeout: 20_000 }).toMatchObject([{ media: { length: 3 } }]);
+  expect([exports, uploads()]).toEqual([4, 3]);
 });
 
 it("doesn't send finished files again after being killed halfway", async () => {

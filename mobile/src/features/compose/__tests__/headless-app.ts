@@ -18,11 +18,11 @@ async function sendFile({ uri, url, headers, signal }) {
   return (await fetch(url, { method: "POST", headers, body, signal })).text();
 }
 
-const exportPhoto = async (files, photo, targetKey) =>
+export const copyPhoto = async (files, photo, targetKey) =>
   files.save(targetKey, await files.uriOf(photo.fileKey));
 
 /** The app's real client, outbox and handlers with no screens, on a device held in `disk`. */
-export function launchApp(url, member, disk = new Map()) {
+export function launchApp(url, member, disk = new Map(), exportPhoto = copyPhoto) {
   const device = deviceOn(disk);
   let tokens = member;
   const keyring = {

@@ -15,11 +15,8 @@ const STAGES = {
 
 function describeProgress(progress: Progress): SendingState {
   if (progress.stage === "uploading") {
-    const share = progress.sentBytes / progress.totalBytes;
-    return {
-      words: `Uploading ${progress.file} of ${progress.files} · ${Math.floor(share * 100)}%`,
-      share,
-    };
+    const { file, files, share } = progress;
+    return { words: `Uploading ${file} of ${files} · ${Math.floor(share * 100)}%`, share };
   }
   return STAGES[progress.stage];
 }

@@ -37,40 +37,49 @@ async function pack(
   return parcel;
 }
 
-/** Gives the storage key of each source file. */
+/** What a photo counts for in the progress, which starts before the last one is exported. */
+const USUAL_PHOTO_BYTES = 700_000;
+
+async function upload(
+  { space, signal, madeHeadway }: Shipment,
+  parcel: Parcel,
+  onProgress: (sent: number, total: number) => void,
+): Promise<string> {
+  if (parcel.storageKey) return parcel.storageKey;
+  onProgress(0, 1);
+  const uri = await space.files.uriOf(parcel.fileKey);
+  const storageKey = await space.api.upload({ uri, signal, onProgress });
+  await space.collection(PARCELS).put({ ...parcel, storageKey });
+  madeHeadway();
+  return storageKey;
+}
+
+/** Gives the storage key of each source file. While one goes up, the next is packed. */
 async function uploadFiles(shipment: Shipment): Promise<Map<string, string>> {
   const { space, items, signal, report } = shipment;
   report({ stage: "preparing" });
-  const parcels: Parcel[] = [];
-  for (const item of items) {
-    for (const sourceKey of sourceKeysOf(item)) parcels.push(await pack(shipment, item, sourceKey));
-  }
+  const sources = await Promise.all(
+    items.flatMap((item) =>
+      sourceKeysOf(item).map(async (key) => ({
+        pack: () => pack(shipment, item, key),
+        bytes: item.type === "photo" ? USUAL_PHOTO_BYTES : await space.files.sizeOf(key),
+      })),
+    ),
+  );
 
-  const totalBytes = parcels.reduce((sum, { bytes }) => sum + bytes, 0);
+  const totalBytes = sources.reduce((sum, { bytes }) => sum + bytes, 0);
   const storageKeys = new Map<string, string>();
   let bytesBefore = 0;
-  for (const [index, parcel] of parcels.entries()) {
-    const onProgress = (sent: number, total: number): void =>
-      report({
-        stage: "uploading",
-        file: index + 1,
-        files: parcels.length,
-        sentBytes: bytesBefore + (parcel.bytes * sent) / total,
-        totalBytes,
-      });
-    let { storageKey } = parcel;
-    if (!storageKey) {
-      onProgress(0, 1);
-      storageKey = await space.api.upload({
-        uri: await space.files.uriOf(parcel.fileKey),
-        signal,
-        onProgress,
-      });
-      await space.collection(PARCELS).put({ ...parcel, storageKey });
-      shipment.madeHeadway();
-    }
-    storageKeys.set(parcel.id, storageKey);
-    bytesBefore += parcel.bytes;
+  for (const [index, source] of sources.entries()) {
+    const parcel = await source.pack();
+    const uploading = upload(shipment, parcel, (sent, total) => {
+      const share = (bytesBefore + (source.bytes * sent) / total) / totalBytes;
+      report({ stage: "uploading", file: index + 1, files: sources.length, share });
+    });
+    // Both end before the attempt does. A failure to pack comes up again in its own turn.
+    await Promise.allSettled([uploading, sources[index + 1]?.pack()]);
+    storageKeys.set(parcel.id, await uploading);
+    bytesBefore += source.bytes;
   }
   stopIfAborted(signal);
   report({ stage: "finishing" });

@@ -62,23 +62,43 @@ async function openPhoto(
   return { extension, isCmyk, readTags: () => read(0, tagBytes) };
 }
 
-/** One file at a time, since a decoded photo is large. A bad one costs only itself. */
+/** A decoded photo is large, so only a few are open together, and a big file alone. */
+const AT_ONCE = { files: 3, bytes: 15_000_000 };
+
+function takeGroup<Given extends { file: PickedFile }>(waiting: Given[], room: number): Given[] {
+  let bytes = 0;
+  const fitting = waiting
+    .slice(0, Math.min(room, AT_ONCE.files))
+    .filter(({ file }) => (bytes += file.sizeBytes) <= AT_ONCE.bytes);
+  return waiting.splice(0, Math.max(1, fitting.length));
+}
+
+/** Keeps the order, and stops at `room` good ones. A bad file costs only itself. */
 async function sortOut<Given extends { file: PickedFile }, Good>(
   all: Given[],
-  work: (given: Given, goodSoFar: number) => Promise<Good>,
+  work: (given: Given) => Promise<Good>,
+  room = Infinity,
 ): Promise<Sorted<Good>> {
-  const sorted: Sorted<Good> = { good: [], problems: [] };
-  for (const given of all) {
-    try {
-      sorted.good.push(await work(given, sorted.good.length));
-    } catch (error) {
-      sorted.problems.push({
-        name: given.file.name,
-        reason: error instanceof Unusable ? error.message : "can't be read.",
-      });
+  const { good, problems }: Sorted<Good> = { good: [], problems: [] };
+  const waiting = [...all];
+  while (waiting.length > 0 && good.length < room) {
+    const outcomes = takeGroup(waiting, room - good.length).map((given) =>
+      work(given).then(
+        (made) => ({ made }),
+        (error: unknown): Problem => ({
+          name: given.file.name,
+          reason: error instanceof Unusable ? error.message : "can't be read.",
+        }),
+      ),
+    );
+    for (const outcome of await Promise.all(outcomes)) {
+      if ("made" in outcome) good.push(outcome.made);
+      else problems.push(outcome);
     }
   }
-  return sorted;
+  for (const { file } of waiting)
+    problems.push({ name: file.name, reason: `didn't fit. ${POST_FULL}` });
+  return { good, problems };
 }
 
 /** Reads when and where each file was taken. `neighbours` are capture times that are already known. */
@@ -152,9 +172,11 @@ export async function importForPost(
     (item) => (item.type === "posted" ? item.media.takenAt : item.takenAt) ?? [],
   );
   const dated = await dateFiles(files, neighbours);
-  const { good, problems } = await sortOut(dated.good, (given, taken): Promise<DraftItem> => {
-    if (existing.length + taken >= LIMITS.postItems) throw new Unusable(`didn't fit. ${POST_FULL}`);
-    return given.clip ? importVideo(space, given.clip, given) : importPhoto(space, given);
-  });
+  const { good, problems } = await sortOut(
+    dated.good,
+    (given): Promise<DraftItem> =>
+      given.clip ? importVideo(space, given.clip, given) : importPhoto(space, given),
+    LIMITS.postItems - existing.length,
+  );
   return { good, problems: [...dated.problems, ...problems] };
 }
