@@ -13,7 +13,13 @@ async function loadTowns(): Promise<KnownTown[]> {
   );
   return labels
     .filter(({ kind }) => kind === "town")
-    .map((town) => ({ ...town, countryName: countries.get(town.countryCode) ?? town.name }));
+    .map(({ name, lat, lng, population, countryCode }) => ({
+      name,
+      lat,
+      lng,
+      population,
+      countryName: countries.get(countryCode) ?? name,
+    }));
 }
 
 export function useKnownTowns(): KnownTown[] {

@@ -7,10 +7,11 @@ const RADIUS_DEGREES = RADIUS_KM / 111;
 export type Area = Position;
 
 export function holds(centre: Area, position: Position): boolean {
-  return (
-    Math.abs(centre.lat - position.lat) <= RADIUS_DEGREES &&
-    distanceKm(centre, position) <= RADIUS_KM
-  );
+  const northSouth = Math.abs(centre.lat - position.lat);
+  if (northSouth > RADIUS_DEGREES) return false;
+  // Most photos are so near that even the way round the corner is short enough.
+  const roundTheCornerKm = (northSouth + Math.abs(centre.lng - position.lng)) * 112;
+  return roundTheCornerKm <= RADIUS_KM || distanceKm(centre, position) <= RADIUS_KM;
 }
 
 const cellOf = (row: number, column: number): number => row * 360 + ((column + 360) % 360);

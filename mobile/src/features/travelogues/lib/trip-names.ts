@@ -15,18 +15,29 @@ const MOST_SAMPLES = 40;
 /** An airport on the way is not what the trip was about. */
 const LEAST_SHARE = 0.12;
 
+/** Of the towns within reach, the one that `cost` rates lowest. */
+function bestTown(
+  position: Position,
+  towns: KnownTown[],
+  reachKm: number,
+  cost: (km: number, town: KnownTown) => number,
+): KnownTown | undefined {
+  let best: { town?: KnownTown; cost: number } = { cost: Infinity };
+  for (const town of towns) {
+    if (Math.abs(town.lat - position.lat) > reachKm / 111) continue;
+    const km = distanceKm(position, town);
+    if (km <= reachKm && cost(km, town) < best.cost) best = { town, cost: cost(km, town) };
+  }
+  return best.town;
+}
+
+const remoteness = (km: number, { population }: KnownTown): number =>
+  km / Math.sqrt(population + 1);
+
 function surroundings(position: Position, towns: KnownTown[]): { town?: string; country?: string } {
-  const near = towns
-    .filter(({ lat }) => Math.abs(lat - position.lat) < IN_COUNTRY_KM / 111)
-    .map((town) => ({ town, km: distanceKm(position, town) }))
-    .filter(({ km }) => km <= IN_COUNTRY_KM)
-    .sort((a, b) => a.km - b.km);
-  const remoteness = ({ town, km }: (typeof near)[number]): number =>
-    km / Math.sqrt(town.population + 1);
-  const [main] = near
-    .filter(({ km }) => km <= IN_TOWN_KM)
-    .sort((a, b) => remoteness(a) - remoteness(b));
-  return { town: main?.town.name, country: (main ?? near[0])?.town.countryName };
+  const main = bestTown(position, towns, IN_TOWN_KM, remoteness);
+  const nearest = main ?? bestTown(position, towns, IN_COUNTRY_KM, (km) => km);
+  return { town: main?.name, country: nearest?.countryName };
 }
 
 /** The few names that cover most of the trip, in the order it reached them, if there are such. */
