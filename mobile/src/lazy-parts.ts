@@ -4,6 +4,7 @@ import { mapRenderer } from "@/canvas/map";
 import { videoReader } from "@/features/drafts/usecases/store-video";
 import { captureReader } from "@/features/library/usecases/import-files";
 import { calendar } from "@/features/travelogues/components/picker/ChooseDatesButton";
+import { giveWayToScreen } from "@/lib/device/give-way";
 import { EXTRA_DECODERS } from "@/lib/device/pictures";
 import type { OnDemand } from "@/lib/on-demand";
 
@@ -11,13 +12,22 @@ const PARTS: OnDemand<unknown>[] = [
   // Everything that a browser fetches apart from the first load.
   captureReader,
   videoReader,
-  canvas,
   mapRenderer,
   calendar,
   ...EXTRA_DECODERS,
+  canvas,
 ];
+
+/** All at once, they would take the connection from the feed's pictures and hold up its first frames. */
+async function loadInTurn(): Promise<void> {
+  for (const part of PARTS) {
+    await giveWayToScreen();
+    // The screen that needs a part reports its failure.
+    await part.load().catch(() => undefined);
+  }
+}
 
 /** Loads every part, so that going offline breaks no screen. A phone has them all installed. */
 export function fetchRestOfApp(): void {
-  if (Platform.OS === "web") void Promise.allSettled(PARTS.map((part) => part.load()));
+  if (Platform.OS === "web") void loadInTurn();
 }
