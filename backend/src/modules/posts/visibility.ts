@@ -7,5 +7,6 @@ export const postIsPublic: SQL = sql`(${posts.visibility} = 'public' and ${posts
 
 /** Who may see a post. Every read of posts uses this. One that names its author judges them only once. */
 export function postVisibleTo(viewerId: ViewerId, authorId: SQLWrapper = posts.authorId): SQL {
-  return sql`((${postIsPublic} or ${posts.authorId} = ${viewerId}::uuid) and ${memberVisibleTo(viewerId, authorId)})`;
+  // Without `is true`, the planner may read the whole of the feed's index to settle the `or`.
+  return sql`((${postIsPublic} or ${posts.authorId} = ${viewerId}::uuid) is true and ${memberVisibleTo(viewerId, authorId)})`;
 }
