@@ -7,9 +7,12 @@ export const captureTime = z.iso
   .datetime({ offset: true })
   .refine((time) => time >= "1800" && time < "3000", "This capture time can't be right.");
 
+const twoDigits = (value: number): string => String(Math.floor(value)).padStart(2, "0");
+
 export function formatCaptureTime(instantMs: number, offsetMinutes: number): string {
   const wallClock = new Date(instantMs + offsetMinutes * MINUTE_MS).toISOString().slice(0, -1);
-  const offset = new Date(Math.abs(offsetMinutes) * MINUTE_MS).toISOString().slice(11, 16);
+  const minutes = Math.abs(offsetMinutes);
+  const offset = `${twoDigits(minutes / 60)}:${twoDigits(minutes % 60)}`;
   return `${wallClock}${offsetMinutes < 0 ? "-" : "+"}${offset}`;
 }
 

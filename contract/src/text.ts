@@ -21,9 +21,12 @@ export function countCharacters(typed: string): number {
 
 function fits(value: string, max: number): boolean {
   if (value.length > max * CODE_UNITS_PER_CHARACTER) return false;
-  const characters = [...splitGraphemes(value)];
+  const characters = countGraphemes(value);
+  if (characters > max) return false;
+  // Splitting takes seven times as long as counting, and most text has no room for a tower.
   return (
-    characters.length <= max && characters.every(({ length }) => length <= CODE_UNITS_PER_CHARACTER)
+    value.length - characters < CODE_UNITS_PER_CHARACTER ||
+    [...splitGraphemes(value)].every(({ length }) => length <= CODE_UNITS_PER_CHARACTER)
   );
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
+import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Visibility } from "@wayflag/contract/posts";
 import type { PhotoUse } from "@wayflag/contract/travelogues";
 import { perDatabase, type Queries } from "@/core/database";
@@ -89,7 +89,11 @@ export async function holdPostedPhotos(
     .from(mediaItems)
     .innerJoin(posts, eq(posts.id, mediaItems.holderId))
     .where(
-      and(inArray(mediaItems.id, ids), eq(posts.authorId, ownerId), eq(mediaItems.type, "photo")),
+      and(
+        sql`${mediaItems.id} = any (${sql.param(ids)})`,
+        eq(posts.authorId, ownerId),
+        eq(mediaItems.type, "photo"),
+      ),
     )
     .for("key share", { of: mediaItems });
   return rows.map(({ id }) => id);
