@@ -45,6 +45,7 @@ const appended = perDatabase((tx: Queries) =>
         from opened`),
     )
     .insert(participants)
+    // In the order of the table's columns.
     .select(
       sql`select id, ${senderId}, ${recipientId}, sent_at, 0 from opened
         union all select id, ${recipientId}, ${senderId}, sent_at, 1 from opened`,

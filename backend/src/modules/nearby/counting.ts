@@ -1,5 +1,5 @@
 import type { Database } from "@/core/database";
-import { requirePlace } from "./place-page/service";
+import { unnamedPlaceWithId } from "@/modules/places/service";
 import { findPostCounts } from "./repository";
 import { MOST_LISTED, nearerFirst, type Neighbour, type Surroundings } from "./surroundings";
 
@@ -17,19 +17,19 @@ export interface CountedNeighbour extends Neighbour {
 async function withCounts(
   db: Database,
   { circle: { cells }, candidates, asNeighbour }: Surroundings,
-  named: Neighbour[],
+  known: Neighbour[],
   viewerId: string,
 ): Promise<CountedNeighbour[]> {
-  const asked = new Set(named.map(({ place }) => place.id));
+  const asked = new Set(known.map(({ place }) => place.id));
   const sights = candidates.filter(({ townId }) => townId && asked.has(townId));
   for (const { id } of sights) asked.add(id);
   const counts = await findPostCounts(db, { viewerId, placeIds: [...asked], cells });
 
-  const neighbours = [...named];
+  const neighbours = [...known];
   for (const id of counts.keys()) {
-    const unnamed =
-      !asked.has(id) && asNeighbour({ ...(await requirePlace(db, id)), namesPositions: false });
-    if (unnamed) neighbours.push(unnamed);
+    const unnamed = !asked.has(id) && (await unnamedPlaceWithId(id));
+    const neighbour = unnamed && asNeighbour({ ...unnamed, namesPositions: false });
+    if (neighbour) neighbours.push(neighbour);
   }
   const atSights = new Map<string | null, number>();
   for (const { id, townId } of sights)

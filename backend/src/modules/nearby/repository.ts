@@ -45,9 +45,15 @@ export async function findPostCounts(
   return new Map(found?.placeIds.map((id, index) => [id, found.posts[index] ?? 0]));
 }
 
+const fromKm = given("fromKm", "float8");
+
+/** PostgreSQL and Node can differ in a distance's last digits. */
+const ROUNDING_KM = sql.raw("1e-6");
+
 const hasPosts = (placeId: SQL): SQL =>
   sql`(select ${visibleTally} from ${placeTallies} where place_id = ${placeId}) > 0`;
 
+/** A place that the viewer may not know of must fail `condition`, or the shorter list would betray it. */
 const nearest = (condition: SQL): SQL =>
   sql`(select id from counted where ${condition} limit ${given("most", "int")})`;
 
@@ -63,7 +69,7 @@ export const findNearestWithin = listQuery<
   "nearest_within",
   withTheirSights(sql`
     with sorted as (
-      select id, ${kmFromGivenPosition} as km from ${places}
+      select id, reach is not null as names_positions, ${kmFromGivenPosition} as km from ${places}
       where id = any (array(${idsInCells(isInCircle)})) or country_code = ${wholeCountry}
       order by km, id
     ), ${corrections(sql`
@@ -72,11 +78,12 @@ export const findNearestWithin = listQuery<
     `)}, counted as (
       select *, ${hasPosts(sql`id`)} as has_posts from sorted
     )
-    ${nearest(sql`true`)}
+    ${nearest(sql`names_positions`)}
     union all ${nearest(sql`has_posts or exists (
       select from ${places} sight where town_id = counted.id and ${hasPosts(sql`sight.id`)} offset 0
     )`)}
-    union all ${nearest(sql`has_posts and km >= ${given("fromKm", "float8")}`)}
+    union all ${nearest(sql`has_posts and km > ${fromKm} + ${ROUNDING_KM}`)}
+    union all select id from sorted where abs(km - ${fromKm}) <= ${ROUNDING_KM}
     union all select unnest(${placeIds})`),
   1,
 );

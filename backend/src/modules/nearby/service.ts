@@ -57,14 +57,13 @@ export async function readNearby(
     chosen: input.placeId ? await requirePlace(db, input.placeId) : undefined,
     viewerId,
     fromKm,
+    fromPlaceId,
   });
   const { here } = surroundings;
   const neighbours = await countNeighbours(db, surroundings, viewerId);
 
-  const from = { km: fromKm, place: { id: fromPlaceId } };
   const next = neighbours
     .filter(({ ownPosts }) => ownPosts > 0)
-    .filter((neighbour) => neighbour.place.id === fromPlaceId || nearerFirst(from, neighbour) < 0)
     // The first of them may have no posts left after the cursor.
     .slice(0, PAGE_FETCH_SIZE + 1);
   const placeIds = next.map(({ place }) => place.id);

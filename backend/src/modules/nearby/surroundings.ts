@@ -10,9 +10,6 @@ import { isPartOf, wholeOf } from "./scope";
 
 export const MOST_LISTED = 40;
 
-/** Two processes can differ in a distance's last digits. */
-const ROUNDING_KM = 1e-6;
-
 interface Search {
   centre: Position;
   radiusKm: number;
@@ -21,6 +18,7 @@ interface Search {
   viewerId: string;
   /** Where the last page ended. */
   fromKm: number;
+  fromPlaceId: string;
 }
 
 export interface Neighbour {
@@ -33,7 +31,7 @@ export interface Neighbour {
 export interface Surroundings {
   circle: Circle;
   here: SizedPlace | undefined;
-  /** The named places that belong, the sights of their towns, and some more. */
+  /** All that belong and their towns' sights, but for unnamed places in the circle. Others may be among them. */
   candidates: readonly FoundPlace[];
   /** Nothing for a place that doesn't belong, or that earlier pages have passed. */
   asNeighbour: (place: FoundPlace) => Neighbour | undefined;
@@ -47,8 +45,7 @@ export function nearerFirst(
 }
 
 export async function surroundingsOf(db: Database, search: Search): Promise<Surroundings> {
-  const { centre, chosen, viewerId } = search;
-  const fromKm = search.fromKm - ROUNDING_KM;
+  const { centre, chosen, viewerId, fromKm, fromPlaceId } = search;
   // The radius counts from the edge of a chosen park or island.
   const circle = circleAround(centre, search.radiusKm + (chosen?.radiusKm ?? 0));
   const candidates = chosen
@@ -63,12 +60,15 @@ export async function surroundingsOf(db: Database, search: Search): Promise<Surr
     : await placesAround(db, centre, circle.radiusKm);
   const naming = candidates.filter(({ namesPositions }) => namesPositions);
   const here = chosen ?? rankNames(centre, await countryAt(centre), naming)[0];
+  const lastShown = { km: fromKm, place: { id: fromPlaceId } };
 
   function asNeighbour(place: FoundPlace): Neighbour | undefined {
     const km = distanceKm(centre, place);
     const isHere = place.id === here?.id || place.id === here?.townId;
     const belongs = km <= circle.radiusKm || isHere || (chosen && isPartOf(chosen, place));
-    return belongs && km >= fromKm ? { place, km, isHere } : undefined;
+    const neighbour = { place, km, isHere };
+    const isAhead = place.id === fromPlaceId || nearerFirst(lastShown, neighbour) < 0;
+    return belongs && isAhead ? neighbour : undefined;
   }
   return { circle, here, candidates, asNeighbour };
 }

@@ -13,6 +13,8 @@ const MOST_ALTERNATIVES = 3;
 /** Past this size, a sight's flag can stand far from where the photo was taken. */
 const VAST_KM = 50;
 
+const isUnnamed = (id: string): boolean => id.startsWith("at:");
+
 /** Two decimals, about a kilometre, so that it points to no one's door. */
 async function unnamedPlace(at: Position): Promise<SizedPlace> {
   const { lat, lng } = roundPosition(at, 2);
@@ -32,7 +34,7 @@ async function unnamedPlace(at: Position): Promise<SizedPlace> {
 }
 
 /** The named places that a position could be said to be at, best first. */
-export async function placesAt(db: Queries, at: Position): Promise<SizedPlace[]> {
+async function placesAt(db: Queries, at: Position): Promise<SizedPlace[]> {
   const [around, country] = await Promise.all([findReaching(db, at), countryAt(at)]);
   return rankNames(at, country, around);
 }
@@ -46,12 +48,15 @@ export async function nameThePosition(db: Queries, at: Position): Promise<PlaceL
 }
 
 /** An unnamed place is worked out from its id, never read: its row would betray a private post. */
-export async function placeWithId(db: Queries, id: string): Promise<SizedPlace | undefined> {
-  if (!id.startsWith("at:")) return findPlace(db, { id });
+export async function unnamedPlaceWithId(id: string): Promise<SizedPlace | undefined> {
   const [, lat, lng] = id.split(":").map(Number);
   const { data: spot } = position.safeParse({ lat, lng });
   const unnamed = spot && (await unnamedPlace(spot));
   return unnamed?.id === id ? unnamed : undefined;
+}
+
+export function placeWithId(db: Queries, id: string): Promise<SizedPlace | undefined> {
+  return isUnnamed(id) ? unnamedPlaceWithId(id) : findPlace(db, { id });
 }
 
 /** The id to store for a member's choice. An unnamed place gets its row here, not at lookup. */
@@ -77,7 +82,7 @@ export async function settlePlaces(
   tx: Queries,
   choices: PlaceChoice[],
 ): Promise<(string | null)[]> {
-  const ids = [...new Set(choices.flatMap(({ placeId }) => placeId ?? []))];
+  const ids = choices.flatMap(({ placeId }) => (placeId && !isUnnamed(placeId) ? placeId : []));
   const settled = new Map<string, string | null>(
     (await findPlaces(tx, { ids })).map(({ id }) => [id, id]),
   );

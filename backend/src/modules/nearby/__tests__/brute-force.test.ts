@@ -3,6 +3,7 @@ import { expect, it } from "vitest";
 import { distanceKm } from "@wayflag/contract/geo";
 import { dataOf } from "@wayflag/test/members";
 import { suiteServer } from "@wayflag/test/suite";
+import { allNearby } from "./all-pages";
 
 const SEED = 20_270_108;
 const RADIANS = Math.PI / 180;
@@ -86,16 +87,8 @@ const visiblePosts = (
 const postsAt = (town) => visiblePosts.filter((post) => post.place_id === town.id);
 
 async function askServer(question) {
-  const pages = [];
-  for (let cursor = ""; cursor !== null;) {
-    const answer = await viewer.get(`/nearby?${new URLSearchParams({ ...question, cursor })}`);
-    pages.push(dataOf(answer));
-    cursor = answer.meta.nextCursor;
-  }
-  return {
-    places: pages[0].places.map(({ id, postCount }) => [id, postCount]),
-    posts: pages.flatMap(({ posts }) => posts).map(({ id }) => id),
-  };
+  const { places, posts } = await allNearby(viewer, question);
+  return { places, posts: posts.map(({ id }) => id) };
 }
 
 it("gives what a scan of every place and post gives, at cell edges, at 180° and near the poles", async () => {

@@ -3,6 +3,7 @@ import { expect, it } from "vitest";
 import { distanceKm } from "@wayflag/contract/geo";
 import { dataOf } from "@wayflag/test/members";
 import { suiteServer } from "@wayflag/test/suite";
+import { allNearby } from "./all-pages";
 
 const SEED = 20_270_109;
 const spots = fc
@@ -22,6 +23,8 @@ const record = (kind, id, more) => ({
 });
 const towns = fc
   .sample(spots, { seed: SEED, numRuns: 300 })
+  // More than two pages of them tie in distance.
+  .concat(Array(60).fill({ lat: 48.72, lng: 2.25 }))
   .map((at, index) => record("town", index, { ...at, population: 500 + index * 100 }));
 const sights = fc
   .sample(spots, { seed: SEED + 1, numRuns: 30 })
@@ -51,21 +54,14 @@ const countAt = (place) =>
   [place, ...sights.filter(({ town }) => town === place)].filter(hasPost).length;
 
 async function askServer(question) {
-  const pages = [];
-  for (let cursor = ""; cursor !== null;) {
-    const answer = await viewer.get(`/nearby?${new URLSearchParams({ ...question, cursor })}`);
-    pages.push(dataOf(answer));
-    cursor = answer.meta.nextCursor;
-  }
-  return {
-    places: pages[0].places.map(({ id, postCount }) => [id, postCount]),
-    posts: pages.flatMap(({ posts }) => posts).map(({ place }) => place.id),
-  };
+  const { places, posts } = await allNearby(viewer, question);
+  return { places, posts: posts.map(({ place }) => place.id) };
 }
 
 function scan(centre, here, belongs) {
   const isHere = ({ id }) => id === here.id || id === here.town?.id;
-  const nearerFirst = (a, b) => distanceKm(centre, a) - distanceKm(centre, b);
+  const nearerFirst = (a, b) =>
+    distanceKm(centre, a) - distanceKm(centre, b) || (a.id < b.id ? -1 : 1);
   const inside = [...named, ...unnamed]
     .filter((place) => isHere(place) || belongs(place))
     .sort(nearerFirst);
@@ -107,4 +103,18 @@ it("finds an unnamed place that is added after its surroundings were first asked
   await askServer(centre);
   await author.publish({ placeId: "at:48.95:2.55" });
   expect((await askServer(centre)).posts[0]).toBe("at:48.95:2.55");
+});
+
+it("answers alike about a chosen place whether or not someone has a private post beside it", async () => {
+  const stranger = await server.signUp();
+  await stranger.put(`/users/${author.id}/block`);
+  const { lat, lng, id: placeId } = towns[20];
+  const question = { lat, lng, radiusKm: 25, placeId };
+  const before = await allNearby(stranger, question);
+  await author.publish({
+    placeId: `at:${+lat.toFixed(2)}:${+lng.toFixed(2)}`,
+    visibility: "private",
+  });
+  expect(before.places).toHaveLength(40);
+  expect(await allNearby(stranger, question)).toEqual(before);
 });

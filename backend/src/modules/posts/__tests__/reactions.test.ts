@@ -35,6 +35,25 @@ it("keeps counts exact under repeated and concurrent calls", async () => {
   });
 });
 
+it("takes back a like that was still waiting for the post when the unlike came", async () => {
+  const { id } = await author.publish();
+  const waiting = () =>
+    server.sql(
+      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+    );
+  const holder = await server.context.db.$client.connect();
+  await holder.query(`begin; select from posts where id = '${id}' for update`);
+  const calls = [];
+  for (const send of [writer.put, writer.delete]) {
+    calls.push(send(`/posts/${id}/like`));
+    await expect.poll(waiting, { timeout: 20_000 }).toHaveLength(calls.length);
+  }
+  await holder.query("commit").finally(() => holder.release());
+
+  expect((await Promise.all(calls)).map(({ data }) => data.likeCount)).toEqual([1, 0]);
+  expect((await writer.get(`/posts/${id}`)).data).toMatchObject({ liked: false, likeCount: 0 });
+});
+
 it("pages comments, newest first", async () => {
   const { id } = await author.publish();
   const texts = Array.from({ length: 23 }, (_, index) => `Comment ${index}`);

@@ -64,6 +64,7 @@ const countedComment = perDatabase((tx: Queries) =>
         update ${posts} set comment_count = comment_count + 1 where ${isOpenToReaction} returning id`),
     )
     .insert(comments)
+    // In the order of the table's columns.
     .select(
       sql`select ${sql.placeholder("id")}, id, ${sql.placeholder("memberId")}, ${sql.placeholder("text")}, now() from post`,
     )

@@ -3,11 +3,11 @@ import { perDatabase, type Database } from "@/core/database";
 import { likes, posts } from "../models";
 import { isOpenToReaction } from "../repository";
 
-/** Gives the post's new count, or nothing if the member may not see the post. */
+/** Gives nothing if the member may not see the post. */
 type LikeChange = (
   db: Database,
   values: { postId: string; memberId: string },
-) => Promise<number | undefined>;
+) => Promise<{ likeCount: number; isChanged: boolean } | undefined>;
 
 const memberId = sql.placeholder("memberId");
 
@@ -24,11 +24,14 @@ function likeChange(name: string, change: SQL): LikeChange {
           update ${posts} set like_count = post.like_count + step
           from post, changed where posts.id = post.id`),
       )
-      .select({ count: sql<number>`like_count + coalesce(step, 0)` })
+      .select({
+        likeCount: sql<number>`like_count + coalesce(step, 0)`,
+        isChanged: sql<boolean>`step is not null`,
+      })
       .from(sql`post left join changed on true`)
       .prepare(name),
   );
-  return async (db, values) => (await statement(db).execute(values))[0]?.count;
+  return async (db, values) => (await statement(db).execute(values))[0];
 }
 
 export const insertLike = likeChange(
@@ -37,8 +40,14 @@ export const insertLike = likeChange(
     on conflict do nothing returning 1 as step`,
 );
 
-export const deleteLike = likeChange(
+const deleteSeenLike = likeChange(
   "unlike",
   sql`delete from ${likes} using post where post_id = post.id and member_id = ${memberId}
     returning -1 as step`,
 );
+
+/** A statement doesn't see a like that came while it waited for the post. The next one does. */
+export const deleteLike: LikeChange = async (db, values) => {
+  const outcome = await deleteSeenLike(db, values);
+  return outcome?.isChanged === false ? deleteSeenLike(db, values) : outcome;
+};

@@ -9,7 +9,7 @@ export async function setLiked(
   { memberId }: Viewer,
   liked: boolean,
 ): Promise<Pick<Post, "liked" | "likeCount">> {
-  const likeCount = await (liked ? insertLike : deleteLike)(db, { postId, memberId });
-  if (likeCount === undefined) throw notFound("post");
-  return { liked, likeCount };
+  const outcome = await (liked ? insertLike : deleteLike)(db, { postId, memberId });
+  if (!outcome) throw notFound("post");
+  return { liked, likeCount: outcome.likeCount };
 }

@@ -60,6 +60,7 @@ export const findBlocks = listQuery<{ id: string; viewerId: string | null }, Sho
 const blocksInsert = perDatabase((tx: Queries) =>
   tx
     .insert(travelogueBlocks)
+    // In the order of the table's columns.
     .select(
       sql`select ${sql.placeholder("travelogueId")}, ordinality - 1, "mediaId", "placeId", text
         from rows from (
