@@ -12,10 +12,10 @@ const PARTS: OnDemand<unknown>[] = [
   // Everything that a browser fetches apart from the first load.
   captureReader,
   videoReader,
-  mapRenderer,
   calendar,
   ...EXTRA_DECODERS,
   canvas,
+  mapRenderer,
 ];
 
 /** All at once, they would take the connection from the feed's pictures and hold up its first frames. */

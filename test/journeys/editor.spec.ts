@@ -96,6 +96,26 @@ test("strong filters are published as they were previewed too", async ({ page, m
     );
 });
 
+test("a filtered photo is published although Skia's first download failed", async ({
+  page,
+  member,
+  watchdog,
+}) => {
+  watchdog.allow(/ERR_FAILED/);
+  await page.waitForFunction(() => "CanvasKit" in window);
+  await page.route("**/canvaskit.wasm", (route) => route.abort(), { times: 1 });
+  await Promise.all([
+    page.waitForEvent("requestfailed", (request) => request.url().endsWith(".wasm")),
+    page.reload(),
+  ]);
+
+  const original = await makePhoto();
+  await editWith(page, [jpegFile(original)]);
+  await choice(page, "Mono").click();
+  const { media } = await publishFromEdit(page, member);
+  expect(await largestGap(await download(media[0].url), original)).toBeGreaterThan(30);
+});
+
 test("Acceptance 4, Trim: a 40 s clip cut to 10–25 s plays for 15 s", async ({ page, member }) => {
   await editWith(page, [videoFile(await numberedVideo({ seconds: 40 }))]);
   await expect(shown(page, "Length 0:40")).toBeVisible();
