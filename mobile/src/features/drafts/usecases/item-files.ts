@@ -8,7 +8,6 @@ const parcel = z.object({
   filterId: z.string().nullable(),
   /** The file that goes up: a photo's export, or a video segment itself. */
   fileKey: z.string(),
-  bytes: z.number(),
   /** Set once the server has it, so that it is never sent again. */
   storageKey: z.string().optional(),
 });

@@ -31,8 +31,11 @@ async function pack(
   if (packed?.filterId === filterId) return packed;
 
   const fileKey = item.type === "photo" ? `${sourceKey}.export.jpg` : sourceKey;
+  // The earlier filter's parcel must not outlive its file, which this export replaces.
+  if (packed) await parcels.remove(sourceKey);
   if (item.type === "photo") await exportPhoto(space.files, item, fileKey);
-  const parcel = { id: sourceKey, filterId, fileKey, bytes: await space.files.sizeOf(fileKey) };
+  stopIfAborted(signal);
+  const parcel = { id: sourceKey, filterId, fileKey };
   await parcels.put(parcel);
   return parcel;
 }

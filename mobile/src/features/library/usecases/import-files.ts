@@ -16,7 +16,7 @@ import { scalePicture } from "@/lib/device/pictures";
 import { newId } from "@/lib/ids";
 import { onDemand } from "@/lib/on-demand";
 import type { MemberSpace } from "@/lib/space/member-space";
-import { readJpegHeader } from "../lib/jpeg-header";
+import { readJpegHeader, type JpegHeader } from "../lib/jpeg-header";
 import type { PickedFile, Problem } from "../lib/types";
 
 export const captureReader = onDemand(() => import("../lib/capture-reader"));
@@ -27,6 +27,8 @@ export interface DatedFile {
   position: Position | null;
   /** Set for a video. */
   clip?: Clip | null;
+  /** Known for a JPEG. */
+  pixels?: number;
 }
 
 export interface Sorted<Good> {
@@ -49,7 +51,7 @@ function unsaved(): never {
 
 async function openPhoto(
   uri: string,
-): Promise<{ extension: string; isCmyk: boolean; readTags: () => Promise<Uint8Array> }> {
+): Promise<JpegHeader & { extension: string; readTags: () => Promise<Uint8Array> }> {
   const { size, read } = await openFile(uri);
   const extension = pictureFormatOf(await read(0, Math.min(size, SIGNATURE_BYTES)));
   if (!extension)
@@ -57,24 +59,26 @@ async function openPhoto(
       "isn't a picture. Wayflag takes JPEG, HEIC, PNG, WebP, AVIF and GIF, and in posts also MP4, MOV and WebM.",
     );
   // Other formats can keep their tags anywhere.
-  const { tagBytes, isCmyk } =
+  const header =
     extension === "jpg" ? await readJpegHeader({ size, read }) : { tagBytes: size, isCmyk: false };
-  return { extension, isCmyk, readTags: () => read(0, tagBytes) };
+  return { ...header, extension, readTags: () => read(0, header.tagBytes) };
 }
 
-/** A decoded photo is large, so only a few are open together, and a big file alone. */
-const AT_ONCE = { files: 3, bytes: 15_000_000 };
+/** Photos that are decoded together take less memory than one of 48 megapixels does. */
+const AT_ONCE = { files: 3, pixels: 40_000_000 };
 
-function takeGroup<Given extends { file: PickedFile }>(waiting: Given[], room: number): Given[] {
-  let bytes = 0;
+type Sized = Pick<DatedFile, "file" | "pixels">;
+
+function takeGroup<Given extends Sized>(waiting: Given[], room: number): Given[] {
+  let total = 0;
   const fitting = waiting
     .slice(0, Math.min(room, AT_ONCE.files))
-    .filter(({ file }) => (bytes += file.sizeBytes) <= AT_ONCE.bytes);
+    .filter(({ pixels = Infinity }) => (total += pixels) <= AT_ONCE.pixels);
   return waiting.splice(0, Math.max(1, fitting.length));
 }
 
 /** Keeps the order, and stops at `room` good ones. A bad file costs only itself. */
-async function sortOut<Given extends { file: PickedFile }, Good>(
+async function sortOut<Given extends Sized, Good>(
   all: Given[],
   work: (given: Given) => Promise<Good>,
   room = Infinity,
@@ -107,6 +111,13 @@ export async function dateFiles(
   neighbours: string[] = [],
 ): Promise<Sorted<DatedFile>> {
   const { readPhotoCapture, readVideoCapture, settleCaptureTimes } = await captureReader.load();
+  async function readPhoto({
+    uri,
+    fileTimeMs,
+  }: PickedFile): Promise<ReturnType<typeof readPhotoCapture> & Pick<DatedFile, "pixels">> {
+    const { readTags, pixels } = await openPhoto(uri);
+    return { ...readPhotoCapture(await readTags(), fileTimeMs), pixels };
+  }
   const { good, problems } = await sortOut(
     files.map((file) => ({ file })),
     async ({ file }) => {
@@ -114,9 +125,7 @@ export async function dateFiles(
       if (file.sizeBytes > FILE_BYTES_LIMIT)
         throw new Unusable(`is larger than ${LIMITS.fileMegabytes} MB.`);
       const clip = await openClip(file.uri).catch(unreadable);
-      const capture = clip
-        ? readVideoCapture(clip, file.fileTimeMs)
-        : readPhotoCapture(await (await openPhoto(file.uri)).readTags(), file.fileTimeMs);
+      const capture = clip ? readVideoCapture(clip, file.fileTimeMs) : await readPhoto(file);
       return { ...capture, position: file.libraryPosition ?? capture.position, file, clip };
     },
   );

@@ -21,6 +21,10 @@ it("takes the whole file where stray bytes hide the next segment", async () => {
   expect((await headerOf(file)).tagBytes).toBe(file.length);
 });
 
+it("gives the number of pixels, which decides how many photos are decoded together", async () => {
+  expect((await headerOf(await makePhoto({ width: 700, height: 300 }))).pixels).toBe(210_000);
+});
+
 it.each([
   ["cmyk", true],
   ["srgb", false],
