@@ -21,7 +21,7 @@ async function precompress(path: string): Promise<void> {
 
 await rm("dist", { recursive: true, force: true });
 await build({
-  entryPoints: ["src/main.ts", "src/worker.ts", "src/moderator.ts"],
+  entryPoints: ["src/main.ts", "src/worker.ts", "src/moderator.ts", "src/darkroom.ts"],
   outdir: "dist",
   bundle: true,
   splitting: true,

@@ -10,6 +10,7 @@ import { runUntilSignal } from "@wayflag/backend/core/lifetime";
 import { DEFAULT_PORT, readSettings } from "@wayflag/backend/core/settings";
 import { smtpMailer } from "@wayflag/backend/core/smtp";
 import { PLACES_DIR } from "@wayflag/backend/folders";
+import { renderPhoto } from "@wayflag/backend/modules/media/photos";
 import { atlasPlaces } from "@wayflag/backend/modules/places/atlas-source";
 import { startServer } from "@wayflag/backend/server";
 import { ensureDatabase, NAMED_DATABASE } from "./databases";
@@ -79,6 +80,7 @@ await runUntilSignal(async () => {
     settings,
     mailer: smtpMailer(settings),
     places: await atlasPlaces(PLACES_DIR),
+    renderPhoto,
   });
   if (!flags.empty) {
     const { seedDemoContent } = await import("./demo/seed");

@@ -8,6 +8,7 @@ import sharp from "sharp";
 import { readSettings } from "@wayflag/backend/core/settings";
 import { smtpMailer } from "@wayflag/backend/core/smtp";
 import { PLACES_DIR, WEB_APP_DIR } from "@wayflag/backend/folders";
+import { renderPhoto } from "@wayflag/backend/modules/media/photos";
 import { atlasPlaces } from "@wayflag/backend/modules/places/atlas-source";
 import { startServer } from "@wayflag/backend/server";
 import { dropDatabase, ensureDatabase } from "./databases";
@@ -39,6 +40,7 @@ async function withDemoServer<Result>(work: (url: string) => Promise<Result>): P
     settings,
     mailer: smtpMailer(settings),
     places: await atlasPlaces(PLACES_DIR),
+    renderPhoto,
     webAppDir: WEB_APP_DIR,
   });
   try {

@@ -1,5 +1,5 @@
 import { migrate } from "drizzle-orm/node-postgres/migrator";
-import type { Context } from "@/core/context";
+import type { Context, RenderPhoto } from "@/core/context";
 import { explainUnreachable, openDatabase, withStartupLock } from "@/core/database";
 import { migrateJobs } from "@/core/jobs";
 import { createLog } from "@/core/log";
@@ -14,18 +14,24 @@ export interface Parts {
   settings: Settings;
   mailer: Mailer;
   places: PlaceSource;
+  renderPhoto: RenderPhoto;
   /** The exported web app. Without it the server is the API alone. */
   webAppDir?: string;
 }
 
 /** Connects to the database, and brings its tables and places up to date. */
-export async function openContext({ settings, mailer, places }: Parts): Promise<Context> {
+export async function openContext({
+  settings,
+  mailer,
+  places,
+  renderPhoto,
+}: Parts): Promise<Context> {
   const log = createLog(settings);
   const db = openDatabase(settings, log);
   await db.$client.query("select 1").catch(explainUnreachable);
   const sockets = new Sockets(settings, log);
   const storage = new Storage(settings.MEDIA_DIR);
-  const context: Context = { settings, log, db, mailer, sockets, storage };
+  const context: Context = { settings, log, db, mailer, sockets, storage, renderPhoto };
 
   await withStartupLock(db, async () => {
     await migrate(db, { migrationsFolder: MIGRATIONS_DIR });

@@ -1,6 +1,7 @@
 import { readSettings } from "@/core/settings";
 import { smtpMailer } from "@/core/smtp";
-import { PLACES_DIR, WEB_APP_DIR } from "@/folders";
+import { DARKROOM_PROGRAM, PLACES_DIR, WEB_APP_DIR } from "@/folders";
+import { inDarkrooms } from "@/modules/media/darkrooms";
 import { atlasPlaces } from "@/modules/places/atlas-source";
 import type { Parts } from "@/parts";
 
@@ -11,6 +12,7 @@ export async function realParts(): Promise<Parts> {
     settings,
     mailer: smtpMailer(settings),
     places: await atlasPlaces(PLACES_DIR),
+    renderPhoto: inDarkrooms(DARKROOM_PROGRAM),
     webAppDir: WEB_APP_DIR,
   };
 }

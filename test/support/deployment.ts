@@ -26,7 +26,11 @@ export async function deployment() {
       env: { ...process.env, ...site.env, LOG_LEVEL: "info", ...env },
     });
     const exited = once(child, "close").then(([code]) => code);
-    const program = { log: "", kill: (signal = "SIGKILL") => (child.kill(signal), exited) };
+    const program = {
+      pid: child.pid,
+      log: "",
+      kill: (signal = "SIGKILL") => (child.kill(signal), exited),
+    };
     running.push(program);
     await new Promise((ready, fail) => {
       for (const stream of [child.stdout, child.stderr])

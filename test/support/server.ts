@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { readSettings } from "@wayflag/backend/core/settings";
 import { smtpMailer } from "@wayflag/backend/core/smtp";
+import { renderPhoto } from "@wayflag/backend/modules/media/photos";
 import { startServer } from "@wayflag/backend/server";
 import { apiClient, signUpMember } from "./members";
 import { prepareSite } from "./site";
@@ -19,6 +20,7 @@ export async function startTestServer({ env = {}, places, webAppDir, site: prepa
     settings,
     mailer: smtpMailer(settings),
     places: places ?? (await fewPlaces()),
+    renderPhoto,
     webAppDir,
   });
   const url = `http://127.0.0.1:${server.port}`;

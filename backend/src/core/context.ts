@@ -1,15 +1,24 @@
 import type { Logger } from "pino";
+import type { Size } from "@wayflag/contract/media";
 import type { Database } from "./database";
 import type { Mailer } from "./mail";
 import type { Settings } from "./settings";
 import type { Sockets } from "./sockets";
 import type { Storage } from "./storage";
 
+export interface Picture extends Size {
+  thumbhash: string;
+}
+
+/** Writes the served copies of the picture at `path` into `folder`. */
+export type RenderPhoto = (path: string, folder: string) => Promise<Picture>;
+
 /** What services work with. An entry point builds the parts and hands them in. */
 export interface Context {
   settings: Settings;
   db: Database;
   storage: Storage;
+  renderPhoto: RenderPhoto;
   mailer: Mailer;
   sockets: Sockets;
   log: Logger;

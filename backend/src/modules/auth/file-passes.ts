@@ -9,7 +9,7 @@ const HALF_HOUR_MS = 30 * 60 * 1000;
  * half an hour, so that browsers can cache, and ends within the hour or with its sign-in.
  */
 export function issueFilePass(
-  { settings }: Context,
+  { settings }: Pick<Context, "settings">,
   { sessionId }: Viewer,
   recordId: string,
 ): string {

@@ -5,6 +5,7 @@ import { rgbaToThumbHash } from "thumbhash";
 import { Refusal } from "@wayflag/contract/errors";
 import { LIMITS } from "@wayflag/contract/limits";
 import { fitWithin, type Rendition, type Size } from "@wayflag/contract/media";
+import type { Picture } from "@/core/context";
 
 // Only these decoders ever see an upload. SVG's, for one, can read other files.
 sharp.block({ operation: ["VipsForeignLoad"] });
@@ -22,10 +23,6 @@ const PREVIEW_SIDE = 1080;
 const THUMBNAIL_SIDE = 360;
 const THUMBHASH_SIDE = 32;
 const WEBP = { quality: 80, effort: 2 };
-
-export interface Picture extends Size {
-  thumbhash: string;
-}
 
 interface Pixels extends Size {
   open(): Sharp;
@@ -70,7 +67,6 @@ async function decode(path: string): Promise<Pixels> {
   ).catch(damaged);
 }
 
-/** Writes the served copies of the picture at `path` into `folder`. */
 export async function renderPhoto(path: string, folder: string): Promise<Picture> {
   const save = async (name: Rendition, image: Sharp): Promise<void> =>
     writeFile(join(folder, name), await image.toBuffer(), { flush: true });

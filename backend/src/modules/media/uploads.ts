@@ -9,7 +9,6 @@ import { pictureFormatOf, SIGNATURE_BYTES, videoFormatOf } from "@wayflag/contra
 import type { Context } from "@/core/context";
 import { inTransaction } from "@/core/database";
 import { newStorageKey } from "@/core/storage";
-import type { Picture } from "./photos";
 import { deleteExpiredUploads, insertUpload, type UploadRow } from "./repository";
 import { admitSegment } from "./video/segments";
 
@@ -17,11 +16,6 @@ const SWEEP_BATCH = 200;
 
 /** An upload as it arrived. A video segment stays so until its post's job, and is never served. */
 export const RECEIVED_FILE = "received";
-
-/** libvips is a large part of an idle server's memory, so it loads with the first picture. */
-export async function renderPicture(path: string, folder: string): Promise<Picture> {
-  return (await import("./photos")).renderPhoto(path, folder);
-}
 
 /** Stores a workshop's folder as an unclaimed upload. Gives its storage key. */
 export async function keepUpload(
@@ -54,7 +48,7 @@ export function receiveUpload(context: Context, ownerId: string, file: Readable)
         "This is a HEIC picture. Convert it to JPEG first, as the app does.",
       );
     }
-    const picture = await renderPicture(received, folder);
+    const picture = await context.renderPhoto(received, folder);
     await rm(received);
     return keepUpload(context, folder, { ownerId, type: "photo", ...picture });
   });

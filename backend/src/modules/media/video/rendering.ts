@@ -2,11 +2,10 @@ import { open, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { Refusal } from "@wayflag/contract/errors";
 import type { Rendition } from "@wayflag/contract/media";
-import type { Context } from "@/core/context";
+import type { Context, Picture } from "@/core/context";
 import type { Queries } from "@/core/database";
-import type { Picture } from "../photos";
 import { markClaimed, releaseUploads, updateItem, type ItemRow } from "../repository";
-import { keepUpload, RECEIVED_FILE, renderPicture } from "../uploads";
+import { keepUpload, RECEIVED_FILE } from "../uploads";
 import { encodeVideo, extractPoster } from "./encode";
 import { planVideo } from "./plan";
 import { probeClip, type Clip } from "./probe";
@@ -33,7 +32,7 @@ async function render(context: Context, tools: VideoTools, item: ItemRow): Promi
       const still = join(scratch, "poster.png");
       await encodeVideo(tools, plan, scratch, served("video.mp4"));
       await extractPoster(tools, served("video.mp4"), still);
-      return renderPicture(still, folder);
+      return context.renderPhoto(still, folder);
     });
     await rm(served("full.jpg"));
     // Once the post is published, this is the only copy, so it must outlast a power cut.

@@ -13,8 +13,8 @@ import { suiteServer } from "@wayflag/test/suite";
 import { startServer } from "@/server";
 
 const server = await suiteServer({ env: { LOG_LEVEL: "silent", DATABASE_POOL_SIZE: "4" } });
-const { settings, mailer } = server.context;
-const second = await startServer({ settings, mailer, places: await fewPlaces() });
+const { settings, mailer, renderPhoto } = server.context;
+const second = await startServer({ settings, mailer, renderPhoto, places: await fewPlaces() });
 const secondUrl = `http://127.0.0.1:${second.port}`;
 afterAll(() => second.close());
 afterEach(() => vi.useRealTimers());
