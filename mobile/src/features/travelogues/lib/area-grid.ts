@@ -34,10 +34,8 @@ export class AreaGrid<Kept extends Area> {
     const width = Math.min(1, RADIUS_DEGREES / Math.cos((lat * Math.PI) / 180));
     for (let row = Math.floor(lat - RADIUS_DEGREES); row <= lat + RADIUS_DEGREES; row++) {
       for (let column = Math.floor(lng - width); column <= lng + width; column++) {
-        const found = this.cells
-          .get(cellOf(row, column))
-          ?.find((area) => holds(area, position) && (test?.(area) ?? true));
-        if (found) return found;
+        for (const area of this.cells.get(cellOf(row, column)) ?? [])
+          if (holds(area, position) && (test?.(area) ?? true)) return area;
       }
     }
     return undefined;

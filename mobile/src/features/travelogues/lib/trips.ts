@@ -10,8 +10,9 @@ const EDGE_MS = 2 * DAY_MS;
 interface Moment<Photo> {
   photo: Photo;
   timeMs: number;
+  position: Shot["position"];
   /** Unknown for a photo with no position. */
-  away?: boolean;
+  away: boolean | undefined;
 }
 
 /** Decides for a run of photos with no position, from the placed photos before and after it. */
@@ -65,15 +66,15 @@ function placeTheUnplaced(spell: Moment<unknown>[], hasHome: boolean): void {
 
 /** Groups photos into trips, latest first, each in capture order. A trip ends at home or after ten days with no photo. */
 export function findTrips<Photo extends Shot>(photos: Photo[]): Photo[][] {
-  const timeline: Moment<Photo>[] = inCaptureOrder(photos);
-  const fixes: (Fix & { moment: Moment<Photo> })[] = [];
-  for (const moment of timeline) {
-    if (moment.photo.position)
-      fixes.push({ moment, timeMs: moment.timeMs, position: moment.photo.position });
-  }
+  // Copied once they are in order, so that the passes below read memory in order too.
+  const timeline = inCaptureOrder(photos).map(({ photo, timeMs }): Moment<Photo> => {
+    const position = photo.position && { lat: photo.position.lat, lng: photo.position.lng };
+    return { photo, timeMs, position, away: undefined };
+  });
+  const fixes = timeline.filter((moment): moment is Moment<Photo> & Fix => !!moment.position);
   const homes = findHomes(fixes);
   const isAtHome = atHomeTest(homes);
-  for (const fix of fixes) fix.moment.away = !isAtHome(fix);
+  for (const fix of fixes) fix.away = !isAtHome(fix);
 
   const spells = splitWhere(timeline, (a, b) => b.timeMs - a.timeMs > LONGEST_PAUSE_MS);
   for (const spell of spells) placeTheUnplaced(spell, homes.length > 0);
