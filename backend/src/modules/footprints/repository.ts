@@ -36,11 +36,10 @@ const flags = sql`(
     from ${authorTallies} where author_id = ${authorId} and ${memberVisibleTo(givenViewer, authorId)}
     order by place_id offset 0
   ) tallies left join (
-    select distinct on (place_id) * from (
-      select place_id, id as post_id from ${posts}
-      where ${isFootprint} and ${postVisibleTo(givenViewer, authorId)}
-      order by created_at desc limit (select ${NAMED_POSTS})
-    ) newest order by place_id
+    select distinct on (place_id) place_id, id as post_id from (
+      select * from ${posts} where author_id = ${authorId} order by created_at desc limit (select ${NAMED_POSTS})
+    ) posts
+    where ${isFootprint} and ${postVisibleTo(givenViewer, authorId)} order by place_id
   ) named using (place_id)
   where public_posts + private_posts > 0 order by place_id
 ) flags`;
