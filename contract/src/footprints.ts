@@ -14,7 +14,7 @@ const flag = z.object({
   townId: z.string().optional(),
   posts: z.number(),
   privatePosts: z.number(),
-  /** The flag's only post. Ids don't compress, so only the newest flags carry one. */
+  /** The flag's only post. Ids don't compress, so it is left out unless it is among the member's newest 300. */
   postId: z.string().optional(),
 });
 export type Flag = z.infer<typeof flag>;

@@ -22,7 +22,7 @@ export function openDatabase(settings: DatabaseSettings, log: Logger): Database 
     connectionTimeoutMillis: 10_000,
     // The compiler would spend 100 ms on every call of a query that the planner overrates. At the
     // usual cost of a page, and with no statistics yet, it would sort all of Paris to show 20 posts.
-    options: "-c jit=off -c random_page_cost=1.1",
+    onConnect: (client) => client.query("set jit = off; set random_page_cost = 1.1"),
   });
   // Without listeners, a dropped connection would end the process.
   const noteLoss = (err: Error): void => log.warn({ err }, "database connection lost");

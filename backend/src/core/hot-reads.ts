@@ -7,6 +7,9 @@ import type { Packed } from "./packing";
 /** More would save little, and leave PostgreSQL's other cores idle. */
 const CALLS_AT_ONCE = 8;
 
+/** For a read that can be slow, so that no other call waits for it. */
+export const ALONE = 1;
+
 class Given extends SQL {
   constructor(
     readonly name: string,

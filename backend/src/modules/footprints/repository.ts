@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { given, givenViewer, rowQuery } from "@/core/hot-reads";
+import { ALONE, given, givenViewer, rowQuery } from "@/core/hot-reads";
 import { pack } from "@/core/packing";
 import { beforeCursor, type TimeCursor } from "@/core/paging";
 import { memberVisibleTo } from "@/modules/members/visibility";
@@ -53,7 +53,7 @@ export const findFlags = rowQuery<{ authorId: string; viewerId: string }, FlagLi
     privatePosts: sql<number[]>`json_agg(private_posts)`,
     postIds: sql<(string | null)[]>`json_agg(case when posts = 1 then post_id end)`,
   }).from(sql`${flags} having count(*) > 0`),
-  1,
+  ALONE,
 );
 
 export const findPageAtFlags = postQuery<TimeCursor & { authorId: string; placeIds: string[] }>(

@@ -1,6 +1,6 @@
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 
-/** A member's id or a placeholder for one. It is null for a guest. */
+/** A member's id, or SQL that gives one. It is null for a guest. */
 export type ViewerId = SQLWrapper | string | null;
 
 export function blockedEitherWay(viewerId: ViewerId): SQL {

@@ -1,6 +1,6 @@
 import { sql, type SQL } from "drizzle-orm";
 import type { Database } from "@/core/database";
-import { given, listQuery, rowQuery } from "@/core/hot-reads";
+import { ALONE, given, listQuery, rowQuery } from "@/core/hot-reads";
 import { pack } from "@/core/packing";
 import type { TimeCursor } from "@/core/paging";
 import type { Circle } from "@/modules/places/circles";
@@ -60,7 +60,7 @@ const nearest = (condition: SQL): SQL =>
 /**
  * A chosen place can hold far more places than are worth fetching. This gives `placeIds`, and of
  * those in the circle or the country the nearest, the nearest that count a post, and the nearest
- * with posts of their own from `fromKm` on. It can be slow, so no other call waits for it.
+ * with posts of their own from `fromKm` on.
  */
 export const findNearestWithin = listQuery<
   CountedPlaces & Circle & Whole & { fromKm: number; most: number },
@@ -85,7 +85,7 @@ export const findNearestWithin = listQuery<
     union all ${nearest(sql`has_posts and km > ${fromKm} + ${ROUNDING_KM}`)}
     union all select id from sorted where abs(km - ${fromKm}) <= ${ROUNDING_KM}
     union all select unnest(${placeIds})`),
-  1,
+  ALONE,
 );
 
 /** One page, filled from `placeIds` in turn. The cursor's time applies to `fromPlaceId` alone. */

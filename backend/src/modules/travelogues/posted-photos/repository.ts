@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { givenViewer, listQuery } from "@/core/hot-reads";
+import { ALONE, givenViewer, listQuery } from "@/core/hot-reads";
 import { pack } from "@/core/packing";
 import { beforeCursor, newestPage, type TimeCursor } from "@/core/paging";
 import { mediaItems } from "@/modules/media/models";
@@ -31,5 +31,5 @@ export const findPostedPhotos = listQuery<TimeCursor & { viewerId: string }, Pos
     where ${mediaItems.ownerId} = ${givenViewer} and ${mediaItems.type} = 'photo'
       and ${posts.status} = 'published' and ${beforeCursor(byCapture)}
     order by ${newestPage(byCapture, sql.raw(`limit (select ${PHOTOS_PER_PAGE + 1})`))}`),
-  1,
+  ALONE,
 );
