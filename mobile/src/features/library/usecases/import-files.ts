@@ -2,12 +2,7 @@ import { pictureFormatOf, SIGNATURE_BYTES } from "@wayflag/contract/file-format"
 import type { Position } from "@wayflag/contract/geo";
 import { FILE_BYTES_LIMIT, LIMITS } from "@wayflag/contract/limits";
 import { canvas } from "@/canvas";
-import {
-  POST_FULL,
-  type DevicePhoto,
-  type DeviceVideo,
-  type DraftItem,
-} from "@/features/drafts/lib/draft";
+import type { DevicePhoto, DeviceVideo, DraftItem } from "@/features/drafts/lib/draft";
 import { PREVIEW_SIDE, storePhoto } from "@/features/drafts/usecases/store-photo";
 import { openClip, storeVideo, type Clip } from "@/features/drafts/usecases/store-video";
 import { NoAnswer } from "@/lib/api/failures";
@@ -17,7 +12,8 @@ import { newId } from "@/lib/ids";
 import { onDemand } from "@/lib/on-demand";
 import type { MemberSpace } from "@/lib/space/member-space";
 import { readJpegHeader, type JpegHeader } from "../lib/jpeg-header";
-import type { PickedFile, Problem } from "../lib/types";
+import { sortOut, Unusable, type Sorted } from "../lib/sort-out";
+import type { PickedFile } from "../lib/types";
 
 export const captureReader = onDemand(() => import("../lib/capture-reader"));
 
@@ -30,14 +26,6 @@ export interface DatedFile {
   /** Known for a JPEG. */
   pixels?: number;
 }
-
-export interface Sorted<Good> {
-  good: Good[];
-  problems: Problem[];
-}
-
-/** Its message follows the file's name, as in "a.jpg is empty." */
-class Unusable extends Error {}
 
 function unreadable(error: unknown): never {
   throw new Unusable(
@@ -62,47 +50,6 @@ async function openPhoto(
   const header =
     extension === "jpg" ? await readJpegHeader({ size, read }) : { tagBytes: size, isCmyk: false };
   return { ...header, extension, readTags: () => read(0, header.tagBytes) };
-}
-
-/** Photos that are decoded together take less memory than one of 48 megapixels does. */
-const AT_ONCE = { files: 3, pixels: 40_000_000 };
-
-type Sized = Pick<DatedFile, "file" | "pixels">;
-
-function takeGroup<Given extends Sized>(waiting: Given[], room: number): Given[] {
-  let total = 0;
-  const fitting = waiting
-    .slice(0, Math.min(room, AT_ONCE.files))
-    .filter(({ pixels = Infinity }) => (total += pixels) <= AT_ONCE.pixels);
-  return waiting.splice(0, Math.max(1, fitting.length));
-}
-
-/** Keeps the order, and stops at `room` good ones. A bad file costs only itself. */
-async function sortOut<Given extends Sized, Good>(
-  all: Given[],
-  work: (given: Given) => Promise<Good>,
-  room = Infinity,
-): Promise<Sorted<Good>> {
-  const { good, problems }: Sorted<Good> = { good: [], problems: [] };
-  const waiting = [...all];
-  while (waiting.length > 0 && good.length < room) {
-    const outcomes = takeGroup(waiting, room - good.length).map((given) =>
-      work(given).then(
-        (made) => ({ made }),
-        (error: unknown): Problem => ({
-          name: given.file.name,
-          reason: error instanceof Unusable ? error.message : "can't be read.",
-        }),
-      ),
-    );
-    for (const outcome of await Promise.all(outcomes)) {
-      if ("made" in outcome) good.push(outcome.made);
-      else problems.push(outcome);
-    }
-  }
-  for (const { file } of waiting)
-    problems.push({ name: file.name, reason: `didn't fit. ${POST_FULL}` });
-  return { good, problems };
 }
 
 /** Reads when and where each file was taken. `neighbours` are capture times that are already known. */
