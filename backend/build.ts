@@ -3,11 +3,10 @@ import { join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import { build } from "esbuild";
-import manifest from "./package.json";
 import { WEB_APP_DIR } from "./src/folders";
 
-/** Our own workspaces are TypeScript source. The other two are hundreds of modules, which cost memory one by one. */
-const BUNDLED = /^(@wayflag\/.*|drizzle-orm|zod)$/;
+/** These load files of their own, or share `pg`. The rest are thousands of modules, which cost memory one by one. */
+const UNBUNDLED = ["@node-rs/argon2", "graphile-worker", "pg", "pino", "sharp"];
 
 /** The server sends these copies as they are, so no request pays for compression. */
 async function precompress(path: string): Promise<void> {
@@ -29,7 +28,13 @@ await build({
   platform: "node",
   target: "node20",
   sourcemap: true,
-  external: Object.keys(manifest.dependencies).filter((name) => !BUNDLED.test(name)),
+  minifyWhitespace: true,
+  lineLimit: 200,
+  external: UNBUNDLED,
+  // The CommonJS libraries among them call `require`.
+  banner: {
+    js: 'const require = process.getBuiltinModule("module").createRequire(import.meta.url);',
+  },
 });
 
 const webFiles = await readdir(WEB_APP_DIR, { recursive: true });
