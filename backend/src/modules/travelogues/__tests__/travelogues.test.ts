@@ -12,6 +12,14 @@ const statusOf = async (url) => (await fetch(url)).status;
 const asStranger = async ({ id }) => dataOf(await stranger.get(`/travelogues/${id}`));
 const blockOf = (post) => ({ kind: "photo", mediaId: post.media[0].id, placeId: post.place?.id });
 
+it("serves a photo that stands in two blocks", async () => {
+  const block = blockOf(await author.publish());
+  const { blocks } = await asStranger(
+    await writeTravelogue(author, [], { blocks: [block, block] }),
+  );
+  expect(await statusOf(blocks[1].media.url)).toBe(200);
+});
+
 describe("the route", () => {
   it("runs about 6,200 km from Tokyo to Honolulu, and dates follow each photo's own zone", async () => {
     const stops = [

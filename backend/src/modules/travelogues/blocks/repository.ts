@@ -110,7 +110,8 @@ function fileQuery<Values extends object>(
       ${travelogueBlocks}
       join ${mediaItems} on ${mediaItems.id} = ${travelogueBlocks.mediaId}
       join ${travelogues} on ${travelogues.id} = ${travelogueBlocks.travelogueId}
-      where ${travelogueBlocks.mediaId} = ${given("mediaId", "uuid")} and ${and(...conditions)}`),
+      where ${travelogueBlocks.mediaId} = ${given("mediaId", "uuid")} and ${and(...conditions)}
+      limit 1`),
   );
 }
 
