@@ -142,6 +142,48 @@ test("comments are written, counted, and deleted by the post's author", async ({
 test.describe("by touch", () => {
   test.use({ hasTouch: true });
 
+  test("a hard flick, a short one and a drag that ends at rest each turn the carousel by one photo", async ({
+    page,
+    context,
+    member,
+  }) => {
+    const touches = await context.newCDPSession(page);
+    /** The events carry their own times, so the speed is the same on a busy machine. */
+    async function swipe(from, to, pixelsPerSecond) {
+      const start = Date.now() / 1000;
+      const send = (type, x, rest = 0) =>
+        touches.send("Input.dispatchTouchEvent", {
+          type,
+          touchPoints: type === "touchEnd" ? [] : [{ x, y: 180 }],
+          timestamp: start + Math.abs(x - from) / (pixelsPerSecond || 500) + rest,
+        });
+      await send("touchStart", from);
+      for (let step = 1; step <= 8; step++)
+        await send("touchMove", from + ((to - from) * step) / 8);
+      // A finger at rest slips back a little.
+      const rests = pixelsPerSecond ? [0] : [0.3, 0.32, 0.34];
+      for (const [slip, rest] of rests.entries())
+        await send("touchMove", to + slip * Math.sign(from - to), rest);
+      await send("touchEnd", to, rests.at(-1));
+    }
+    await member.publish({ media: await Promise.all([1, 2, 3].map(() => member.photoItem())) });
+    await openNewestPost(page);
+    await expect(button(page, "Next item")).toBeVisible();
+
+    for (const [from, to, speed, number] of [
+      [320, 40, 4000, 2],
+      [320, 40, 4000, 3],
+      [100, 180, 900, 2],
+      [40, 330, 0, 1],
+      [40, 330, 0, 1],
+      [320, 40, 0, 2],
+    ]) {
+      await swipe(from, to, speed);
+      await expect(shown(page, `${number} / 3`)).toBeVisible();
+      await expect(button(page, `View photo ${number} full screen`)).toBeInViewport({ ratio: 1 });
+    }
+  });
+
   test("a double tap likes, the carousel swipes, and the viewer zooms by pinch", async ({
     page,
     context,

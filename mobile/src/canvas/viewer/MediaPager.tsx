@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import {
@@ -6,6 +6,7 @@ import {
   type CarouselPanGesture,
   type CarouselRef,
 } from "react-native-reanimated-carousel";
+import { scheduleOnRN } from "react-native-worklets";
 import type { MediaItem, Size } from "@wayflag/contract/media";
 import { PhotoTag } from "@/components/PhotoTag";
 import { SideArrow } from "@/components/SideArrow";
@@ -19,11 +20,8 @@ interface Props {
   renderItem: (item: MediaItem, index: number, inView: boolean) => ReactElement;
 }
 
-/** Leaves up and down to the page that the carousel stands in. */
-function swipeSidewaysOnly(gesture: CarouselPanGesture): void {
-  gesture.activeOffsetX([-10, 10]);
-  gesture.config.touchAction = "pan-y";
-}
+/** In points a second. */
+const FLICK_SPEED = 300;
 
 export function MediaPager({
   items,
@@ -39,6 +37,25 @@ export function MediaPager({
   const previous = (): void => carousel.current?.prev();
   const next = (): void => carousel.current?.next();
 
+  const configureSwipe = useCallback(
+    (gesture: CarouselPanGesture) => {
+      // Up and down are left to the page that the carousel stands in.
+      gesture.activeOffsetX([-10, 10]);
+      gesture.config.touchAction = "pan-y";
+      const turn = (isOnwards: boolean): void =>
+        isOnwards ? carousel.current?.next() : carousel.current?.prev();
+      // The carousel settles on the nearest item. A flick away from that one goes to the next.
+      gesture.onEnd(({ translationX, velocityX }) => {
+        "worklet";
+        const isPastHalf = Math.abs(translationX) >= size.width / 2;
+        const isReversed = velocityX * translationX < 0;
+        if (Math.abs(velocityX) > FLICK_SPEED && isPastHalf === isReversed)
+          scheduleOnRN(turn, velocityX < 0);
+      });
+    },
+    [size.width],
+  );
+
   return (
     <GestureHandlerRootView
       tabIndex={-1}
@@ -51,12 +68,12 @@ export function MediaPager({
         keyExtractor={(item) => item.id}
         defaultIndex={startAt}
         loop={false}
-        // In "page" mode a drag that stops before the finger lifts goes back, however far it went.
+        // "page" takes back a long drag that ends at rest, and with momentum a flick skips items.
         snapMode="nearest"
-        snapMomentum={0.2}
+        snapMomentum={0}
         renderWindowSize={3}
         scrollEnabled={swipeable && items.length > 1}
-        onConfigurePanGesture={swipeSidewaysOnly}
+        onConfigurePanGesture={configureSwipe}
         onSnapToItem={setCurrent}
         animation={{ type: "timing", duration: 240 }}
         renderItem={({ item, index }) => renderItem(item, index, index === current)}
